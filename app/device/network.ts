@@ -1,0 +1,1 @@
+export { subscribeToReachability as subscribeToNetwork } from './reachability';

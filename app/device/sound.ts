@@ -1,0 +1,52 @@
+import { Platform } from 'react-native';
+import Sound from 'react-native-sound';
+
+import type { Cleanup, SoundName } from './types';
+
+const FILE_NAMES: Record<SoundName, string> = { upAlert: 'up_alert.mp3', chime: 'chime.mp3' };
+const SOUND_DIRECTORY = Platform.OS === 'android' ? 'asset:/sounds' : `${Sound.MAIN_BUNDLE}/sounds`;
+const INFINITE_LOOP_COUNT = -1;
+
+function setAudioCategory(soundName: SoundName): void {
+  if (Platform.OS === 'android') {
+    // The alarm stream stays audible when the media and ring volumes are muted.
+    Sound.setCategory(soundName === 'upAlert' ? 'Alarm' : 'Playback', true);
+  } else {
+    // Playback ignores the silent switch. mixWithOthers must stay false: the library adds the
+    // AllowBluetooth option to it, which iOS accepts only for recording categories.
+    Sound.setCategory('Playback', false);
+  }
+}
+
+// Each playback has its own player and releases it: on iOS the library restarts its last
+// player, even a stopped one, when an interruption such as a phone call ends.
+function startPlayback(soundName: SoundName, loopCount: number): Cleanup {
+  let isStopped = false;
+  setAudioCategory(soundName);
+  const player = new Sound(FILE_NAMES[soundName], SOUND_DIRECTORY, (error: unknown) => {
+    if (error) {
+      console.warn(`Failed to load sound ${soundName}`, error);
+    } else if (isStopped) {
+      player.release();
+    } else {
+      player.setNumberOfLoops(loopCount);
+      player.play(() => player.release());
+    }
+  });
+  return () => {
+    isStopped = true;
+    player.release();
+  };
+}
+
+export function unlockAudio(): void {
+  // Only browsers require a user gesture before playback.
+}
+
+export function playSound(soundName: SoundName): void {
+  startPlayback(soundName, 0);
+}
+
+export function loopSound(soundName: SoundName): Cleanup {
+  return startPlayback(soundName, INFINITE_LOOP_COUNT);
+}
