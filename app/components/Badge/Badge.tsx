@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText/AppText';
+import { Icon } from '@/components/Icon/Icon';
+import { StatusDot } from '@/components/StatusDot/StatusDot';
+import type { Tone } from '@/config/colors';
+import type { IconName } from '@/config/icons';
+import { radius, spacing } from '@/config/layout';
+import { useTheme } from '@/config/theme';
+
+interface BadgeProps {
+  /** Text, or a timer such as `Countdown`. */
+  label: ReactNode;
+  tone?: Tone;
+  icon?: IconName;
+  dot?: boolean;
+}
+
+export function Badge({ label, tone = 'neutral', icon, dot }: BadgeProps): ReactElement {
+  const { tones } = useTheme();
+  return (
+    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+      {dot && <StatusDot tone={tone} />}
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <AppText variant="label" color={tone} style={styles.label}>{label}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,40 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles } from '@/config/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a button that tints its background on hover and press. */
+export function Touchable({ style, children, ...pressableProps }: TouchableProps): ReactElement {
+  const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={[styles.container, style]}
+      {...pressableProps}
+    >
+      {({ pressed }) => (
+        <>
+          {(pressed || isHovered) && !pressableProps.disabled && (
+            <View style={[StyleSheet.absoluteFill, styles.layer, pressed && styles.pressedLayer]} />
+          )}
+          {children}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // The negative offset keeps the browser's focus ring visible inside a container that clips.
+  container: { overflow: 'hidden', outlineOffset: -1 },
+  layer: { backgroundColor: colors.hoverLayer, pointerEvents: 'none' },
+  pressedLayer: { backgroundColor: colors.pressedLayer },
+}));
