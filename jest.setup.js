@@ -3,3 +3,13 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// These libraries publish no Jest mock.
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('react-native-sound', () => {
+  const Sound = jest.fn(() => ({ play: jest.fn(), release: jest.fn(), setNumberOfLoops: jest.fn() }));
+  return Object.assign(Sound, { MAIN_BUNDLE: '/bundle', setCategory: jest.fn() });
+});
