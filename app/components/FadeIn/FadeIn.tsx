@@ -1,0 +1,30 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Easing, type ViewProps } from 'react-native';
+
+import { TRANSITION_DURATION_MS, USE_NATIVE_DRIVER } from '@/config/motion';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+
+interface FadeInProps extends ViewProps {
+  /** The vertical distance from which the content moves into position. */
+  offsetY?: number;
+}
+
+/** Animates its content in on mount, unless the user has asked for reduced motion. */
+export function FadeIn({ offsetY = 12, style, ...viewProps }: FadeInProps): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+
+  useEffect(() => {
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: TRANSITION_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: USE_NATIVE_DRIVER,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [offsetY, 0] });
+  return <Animated.View style={[style, { opacity: progress, transform: [{ translateY }] }]} {...viewProps} />;
+}
