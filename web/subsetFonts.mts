@@ -10,8 +10,10 @@ const RESOLVED_STYLESHEET_ID = `\0${STYLESHEET_ID}`;
 const TEXT_FONT_NAMES = ['Raleway-Bold', 'Roboto-Regular', 'Roboto-Medium', 'Roboto-Bold'];
 
 const require = createRequire(import.meta.url);
-const ICON_FONT_PATH = require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-const GLYPH_MAP_PATH = require.resolve('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
+const ICON_FONT_PATH =
+  require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+const GLYPH_MAP_PATH =
+  require.resolve('@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json');
 
 const LATIN_1_CHARACTERS = String.fromCodePoint(...Array(0x100).keys());
 const TEXT_CHARACTERS = `${LATIN_1_CHARACTERS}–—‘’“”•…€−\u202f`;
@@ -48,8 +50,12 @@ export function subsetFonts(): Plugin {
     enforce: 'pre',
     resolveId: (id) => (id === STYLESHEET_ID ? RESOLVED_STYLESHEET_ID : null),
     async load(id) {
-      if (id === RESOLVED_STYLESHEET_ID) return createStylesheet();
-      if (id === GLYPH_MAP_PATH) return JSON.stringify(await readGlyphMap());
+      if (id === RESOLVED_STYLESHEET_ID) {
+        return createStylesheet();
+      }
+      if (id === GLYPH_MAP_PATH) {
+        return JSON.stringify(await readGlyphMap());
+      }
       return null;
     },
   };

@@ -9,18 +9,25 @@ let tickTimeout: ReturnType<typeof setTimeout> | undefined;
 
 /** Ticks on the server's second boundary, so that all timers on all devices change together. */
 function scheduleTick(): void {
-  tickTimeout = setTimeout(() => {
-    scheduleTick();
-    listeners.forEach((listener) => listener());
-  }, TICK_INTERVAL_MS - (getServerNow() % TICK_INTERVAL_MS));
+  tickTimeout = setTimeout(
+    () => {
+      scheduleTick();
+      listeners.forEach((listener) => listener());
+    },
+    TICK_INTERVAL_MS - (getServerNow() % TICK_INTERVAL_MS),
+  );
 }
 
 function subscribeToTicks(listener: () => void): () => void {
-  if (listeners.size === 0) scheduleTick();
+  if (listeners.size === 0) {
+    scheduleTick();
+  }
   listeners.add(listener);
   return () => {
     listeners.delete(listener);
-    if (listeners.size === 0) clearTimeout(tickTimeout);
+    if (listeners.size === 0) {
+      clearTimeout(tickTimeout);
+    }
   };
 }
 
@@ -28,7 +35,9 @@ function subscribeToTicks(listener: () => void): () => void {
  * Derives a value from the server's time (`nowMs`, truncated to the second) once a second, and re-renders only
  * when that value changes. All callers share one timer.
  */
-export function useClockValue<Value extends string | number | boolean | null>(selectValue: (nowMs: number) => Value): Value {
+export function useClockValue<Value extends string | number | boolean | null>(
+  selectValue: (nowMs: number) => Value,
+): Value {
   return useSyncExternalStore(subscribeToTicks, () =>
     selectValue(Math.floor(getServerNow() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS),
   );

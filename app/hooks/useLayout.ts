@@ -12,7 +12,11 @@ export interface Layout {
 
 export function useLayout(): Layout {
   const { width } = useWindowDimensions();
-  if (width >= breakpoints.wide) return { isCompact: false, isWide: true, columnCount: 3 };
-  if (width >= breakpoints.medium) return { isCompact: false, isWide: false, columnCount: 2 };
+  if (width >= breakpoints.wide) {
+    return { isCompact: false, isWide: true, columnCount: 3 };
+  }
+  if (width >= breakpoints.medium) {
+    return { isCompact: false, isWide: false, columnCount: 2 };
+  }
   return { isCompact: true, isWide: false, columnCount: 1 };
 }

@@ -7,7 +7,9 @@ import { useTheme } from '@/config/theme';
 export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
-  if (!onRefresh) return undefined;
+  if (!onRefresh) {
+    return undefined;
+  }
 
   const handleRefresh = (): void => {
     setIsRefreshing(true);

@@ -5,10 +5,18 @@ export function formatDuration(durationSeconds: number): string {
   const seconds = Math.max(0, Math.floor(durationSeconds));
   const hours = Math.floor(seconds / 3600);
   const minutes = Math.floor(seconds / 60) % 60;
-  if (seconds < 60) return i18next.t('common.duration.seconds', { seconds });
-  if (hours === 0) return i18next.t('common.duration.minutes', { minutes });
-  if (hours >= 48) return i18next.t('common.duration.days', { count: Math.floor(hours / 24) });
-  if (minutes === 0) return i18next.t('common.duration.hours', { hours });
+  if (seconds < 60) {
+    return i18next.t('common.duration.seconds', { seconds });
+  }
+  if (hours === 0) {
+    return i18next.t('common.duration.minutes', { minutes });
+  }
+  if (hours >= 48) {
+    return i18next.t('common.duration.days', { count: Math.floor(hours / 24) });
+  }
+  if (minutes === 0) {
+    return i18next.t('common.duration.hours', { hours });
+  }
   return i18next.t('common.duration.hoursMinutes', { hours, minutes });
 }
 

@@ -19,7 +19,12 @@ export function Avatar({ tone = 'neutral', size = 36, ...content }: AvatarProps)
       {'icon' in content ? (
         <Icon name={content.icon} size={Math.round(size * 0.52)} color={tone} />
       ) : (
-        <AppText variant="bodyBold" color={tone} allowFontScaling={false} style={{ fontSize: Math.round(size * 0.36), lineHeight: size }}>
+        <AppText
+          variant="bodyBold"
+          color={tone}
+          allowFontScaling={false}
+          style={{ fontSize: Math.round(size * 0.36), lineHeight: size }}
+        >
           {getInitials(content.name)}
         </AppText>
       )}
@@ -27,4 +32,6 @@ export function Avatar({ tone = 'neutral', size = 36, ...content }: AvatarProps)
   );
 }
 
-const styles = StyleSheet.create({ circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+});

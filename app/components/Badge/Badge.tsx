@@ -23,12 +23,21 @@ export function Badge({ label, tone = 'neutral', icon, dot }: BadgeProps): React
     <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
       {dot && <StatusDot tone={tone} />}
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="label" color={tone} style={styles.label}>{label}</AppText>
+      <AppText variant="label" color={tone} style={styles.label}>
+        {label}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
   label: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

@@ -33,8 +33,14 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], actio
       <Icon name={icon} size={24} color={tone} />
       <View style={styles.text}>
         {/* Only the title is a live region: a message with a timer would be announced on every tick. */}
-        <AppText role="alert" aria-live="polite" variant="bodyBold" color={tone}>{title}</AppText>
-        {!!message && <AppText variant="caption" color={tone}>{message}</AppText>}
+        <AppText role="alert" aria-live="polite" variant="bodyBold" color={tone}>
+          {title}
+        </AppText>
+        {!!message && (
+          <AppText variant="caption" color={tone}>
+            {message}
+          </AppText>
+        )}
       </View>
       {action && <Button variant="text" color={tone} style={styles.action} {...action} />}
     </View>
@@ -42,7 +48,13 @@ export function Banner({ tone, title, message, icon = DEFAULT_ICONS[tone], actio
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, borderRadius: radius.card },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
   text: { flex: 1 },
   action: { maxWidth: '40%', margin: -spacing.sm, paddingHorizontal: spacing.sm },
 });

@@ -77,7 +77,9 @@ export function Button({
           {label}
         </AppText>
       </View>
-      {loading && <ActivityIndicator aria-hidden color={getForegroundColor(theme, color)} style={StyleSheet.absoluteFill} />}
+      {loading && (
+        <ActivityIndicator aria-hidden color={getForegroundColor(theme, color)} style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 }

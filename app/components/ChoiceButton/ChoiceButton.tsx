@@ -17,7 +17,14 @@ interface ChoiceButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ChoiceButton({ label, selected, onPress, role = 'radio', disabled, style }: ChoiceButtonProps): ReactElement {
+export function ChoiceButton({
+  label,
+  selected,
+  onPress,
+  role = 'radio',
+  disabled,
+  style,
+}: ChoiceButtonProps): ReactElement {
   const { colors } = useTheme();
   const controlBackground = useControlBackground();
   return (
@@ -27,16 +34,31 @@ export function ChoiceButton({ label, selected, onPress, role = 'radio', disable
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: selected ? colors.primaryFill : controlBackground }, disabled && styles.disabled, style]}
+      style={[
+        styles.button,
+        { backgroundColor: selected ? colors.primaryFill : controlBackground },
+        disabled && styles.disabled,
+        style,
+      ]}
     >
       {selected && <Icon name="check" size={18} color="onFill" />}
-      <AppText variant="bodyMedium" color={selected ? 'onFill' : 'text'} align="center" style={styles.label}>{label}</AppText>
+      <AppText variant="bodyMedium" color={selected ? 'onFill' : 'text'} align="center" style={styles.label}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.field, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm, borderRadius: radius.card },
+  button: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radius.card,
+  },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

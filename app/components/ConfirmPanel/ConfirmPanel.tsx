@@ -20,14 +20,31 @@ export interface ConfirmPanelProps extends Omit<ModalPanelProps, 'footer'> {
 }
 
 /** A panel that ends in Cancel and one action: a confirmation, or a short form passed as children. */
-export function ConfirmPanel({ message, confirmLabel, cancelLabel, onConfirm, destructive, loading, disabled, error, children, ...panelProps }: ConfirmPanelProps): ReactElement {
+export function ConfirmPanel({
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  destructive,
+  loading,
+  disabled,
+  error,
+  children,
+  ...panelProps
+}: ConfirmPanelProps): ReactElement {
   const { t } = useTranslation();
   const footer = (
     <>
       {!!error && <Banner tone="danger" title={error} />}
       <ButtonRow>
         <Button variant="secondary" label={cancelLabel ?? t('common.cancel')} onPress={panelProps.onClose} />
-        <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} loading={loading} disabled={disabled} onPress={onConfirm} />
+        <Button
+          variant={destructive ? 'danger' : 'primary'}
+          label={confirmLabel}
+          loading={loading}
+          disabled={disabled}
+          onPress={onConfirm}
+        />
       </ButtonRow>
     </>
   );

@@ -11,11 +11,23 @@ import type { DateTimeInputProps } from './types';
 // The picker works with a `Date` in the device's zone. A time is set on a date that has no DST change.
 const MODES = {
   date: { icon: 'calendar', pattern: 'yyyy-MM-dd', formatValue: formatCalendarDate, parseValue: parseISO },
-  time: { icon: 'clock-outline', pattern: 'HH:mm', formatValue: formatTimeOfDay, parseValue: (time: string) => parseISO(`2001-01-15T${time}`) },
+  time: {
+    icon: 'clock-outline',
+    pattern: 'HH:mm',
+    formatValue: formatTimeOfDay,
+    parseValue: (time: string) => parseISO(`2001-01-15T${time}`),
+  },
 } as const;
 
 /** Opens the platform's date or time picker. */
-export function DateTimeInput({ mode, value, onChange, minDate, maxDate, ...fieldProps }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  mode,
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  ...fieldProps
+}: DateTimeInputProps): ReactElement {
   const { isDark } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { icon, pattern, formatValue, parseValue } = MODES[mode];
@@ -27,7 +39,12 @@ export function DateTimeInput({ mode, value, onChange, minDate, maxDate, ...fiel
 
   return (
     <>
-      <PickerField {...fieldProps} icon={icon} valueLabel={value && formatValue(value)} onPress={() => setIsOpen(true)} />
+      <PickerField
+        {...fieldProps}
+        icon={icon}
+        valueLabel={value && formatValue(value)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <DateTimePickerModal
           isVisible

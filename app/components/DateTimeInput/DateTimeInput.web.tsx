@@ -9,18 +9,41 @@ import { inputTypography } from '@/config/typography';
 
 import type { DateTimeInputProps } from './types';
 
-const INPUT_STYLE: CSSProperties = { ...inputTypography, flex: 1, minWidth: 0, height: 44, padding: `0 ${spacing.md}px`, border: 0, outline: 0, background: 'none' };
+const INPUT_STYLE: CSSProperties = {
+  ...inputTypography,
+  flex: 1,
+  minWidth: 0,
+  height: 44,
+  padding: `0 ${spacing.md}px`,
+  border: 0,
+  outline: 0,
+  background: 'none',
+};
 
 /** The browser's own date or time input. The default range rejects a year that is only partly typed. */
-export function DateTimeInput({ mode, value, onChange, minDate = '2000-01-01', maxDate = '9999-12-31', disabled, ...fieldProps }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  mode,
+  value,
+  onChange,
+  minDate = '2000-01-01',
+  maxDate = '9999-12-31',
+  disabled,
+  ...fieldProps
+}: DateTimeInputProps): ReactElement {
   const { colors, isDark } = useTheme();
   // While the input has focus it may hold an incomplete or out-of-range value, which `onChange` never receives.
   const [draft, setDraft] = useState<string | null>(null);
-  const inputStyles = useInputStyles({ isFocused: draft !== null, isInvalid: !!fieldProps.error, isDisabled: disabled });
+  const inputStyles = useInputStyles({
+    isFocused: draft !== null,
+    isInvalid: !!fieldProps.error,
+    isDisabled: disabled,
+  });
 
   const handleChange = ({ target }: ChangeEvent<HTMLInputElement>): void => {
     setDraft(target.value);
-    if (target.value && target.validity.valid) onChange(target.value);
+    if (target.value && target.validity.valid) {
+      onChange(target.value);
+    }
   };
 
   return (

@@ -20,14 +20,28 @@ export function EmptyMessage({ icon, title, message, tone, action }: EmptyMessag
   return (
     <View style={styles.container}>
       <Avatar icon={icon} tone={tone} size={72} />
-      <AppText variant="heading" align="center" style={styles.spaced}>{title}</AppText>
-      {!!message && <AppText color="secondaryText" align="center">{message}</AppText>}
+      <AppText variant="heading" align="center" style={styles.spaced}>
+        {title}
+      </AppText>
+      {!!message && (
+        <AppText color="secondaryText" align="center">
+          {message}
+        </AppText>
+      )}
       {action && <Button size="pill" style={styles.spaced} {...action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { width: '100%', maxWidth: 400, alignSelf: 'center', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  container: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
   spaced: { marginTop: spacing.md },
 });

@@ -12,7 +12,9 @@ interface EqualWidthRowProps {
 export function EqualWidthRow({ minChildWidth, children }: EqualWidthRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const cellStyle = [styles.cell, { flexBasis: minChildWidth * fontScale }];
-  return <View style={styles.row}>{Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}</View>;
+  return (
+    <View style={styles.row}>{Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}</View>
+  );
 }
 
 const styles = StyleSheet.create({

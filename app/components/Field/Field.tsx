@@ -29,11 +29,17 @@ export function Field({
   return (
     <View style={[styles.field, style]}>
       <View style={styles.labelRow}>
-        <AppText variant={prominent ? 'subheading' : 'caption'} color={prominent ? 'text' : 'secondaryText'} style={styles.text}>
+        <AppText
+          variant={prominent ? 'subheading' : 'caption'}
+          color={prominent ? 'text' : 'secondaryText'}
+          style={styles.text}
+        >
           {label}
         </AppText>
         {typeof labelAccessory === 'string' ? (
-          <AppText variant="caption" color="secondaryText">{labelAccessory}</AppText>
+          <AppText variant="caption" color="secondaryText">
+            {labelAccessory}
+          </AppText>
         ) : (
           labelAccessory
         )}
@@ -47,7 +53,11 @@ export function Field({
           </AppText>
         </View>
       ) : (
-        !!hint && <AppText variant="caption" color="secondaryText">{hint}</AppText>
+        !!hint && (
+          <AppText variant="caption" color="secondaryText">
+            {hint}
+          </AppText>
+        )
       )}
     </View>
   );

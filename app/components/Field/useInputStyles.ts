@@ -12,11 +12,20 @@ interface InputState {
 }
 
 /** Returns the styles that all inputs share: the filled box and the text inside it. */
-export function useInputStyles({ isFocused, isInvalid, isDisabled }: InputState): { box: StyleProp<ViewStyle>; text: TextStyle } {
+export function useInputStyles({ isFocused, isInvalid, isDisabled }: InputState): {
+  box: StyleProp<ViewStyle>;
+  text: TextStyle;
+} {
   const styles = useStyles();
   const backgroundColor = useControlBackground();
   return {
-    box: [styles.box, { backgroundColor }, isInvalid && styles.invalid, isFocused && styles.focused, isDisabled && styles.disabled],
+    box: [
+      styles.box,
+      { backgroundColor },
+      isInvalid && styles.invalid,
+      isFocused && styles.focused,
+      isDisabled && styles.disabled,
+    ],
     text: styles.text,
   };
 }

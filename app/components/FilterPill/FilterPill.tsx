@@ -20,11 +20,20 @@ export function FilterPill({ label, selected, onPress, role = 'radio' }: FilterP
   const backgroundColor = selected ? colors.primaryFill : controlBackground;
   return (
     <Touchable role={role} aria-checked={selected} onPress={() => onPress()} style={[styles.pill, { backgroundColor }]}>
-      <AppText variant="captionMedium" color={selected ? 'onFill' : 'text'} align="center">{label}</AppText>
+      <AppText variant="captionMedium" color={selected ? 'onFill' : 'text'} align="center">
+        {label}
+      </AppText>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, borderRadius: radius.pill },
+  pill: {
+    minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
 });

@@ -12,11 +12,21 @@ interface FilterPillGroupProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function FilterPillGroup<Value extends string>({ label, options, value, onChange }: FilterPillGroupProps<Value>): ReactElement {
+export function FilterPillGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterPillGroupProps<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
-        <FilterPill key={option.value} label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />
+        <FilterPill
+          key={option.value}
+          label={option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </View>
   );

@@ -21,18 +21,37 @@ interface HighlightCardProps {
 }
 
 /** The one card in the primary color, for what matters now. Its children use the `onFill` color. */
-export function HighlightCard({ figure, icon, overline, title, message, onPress, children, style }: HighlightCardProps): ReactElement {
+export function HighlightCard({
+  figure,
+  icon,
+  overline,
+  title,
+  message,
+  onPress,
+  children,
+  style,
+}: HighlightCardProps): ReactElement {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
     <Container {...(onPress && { onPress })} style={[styles.card, style]}>
       {!!title && (
         <View style={styles.summary}>
-          {!!figure && <AppText variant="heroFigure" color="onFill">{figure}</AppText>}
+          {!!figure && (
+            <AppText variant="heroFigure" color="onFill">
+              {figure}
+            </AppText>
+          )}
           {icon && <Icon name={icon} size={30} color="onFill" />}
           <View style={styles.text}>
-            {!!overline && <AppText variant="caption" color="onFill">{overline}</AppText>}
-            <AppText variant="heading" color="onFill">{title}</AppText>
+            {!!overline && (
+              <AppText variant="caption" color="onFill">
+                {overline}
+              </AppText>
+            )}
+            <AppText variant="heading" color="onFill">
+              {title}
+            </AppText>
             {!!message && <AppText color="onFill">{message}</AppText>}
           </View>
           {onPress && <Icon name="chevron-right" size={24} color="onFill" />}

@@ -46,14 +46,24 @@ export function ListRow({
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const contentStyle = [styles.content, appearance === 'plain' && styles.plainContent, !!control && styles.contentBeforeControl];
+  const contentStyle = [
+    styles.content,
+    appearance === 'plain' && styles.plainContent,
+    !!control && styles.contentBeforeControl,
+  ];
   const content = (
     <>
       {leading ?? (icon && <Avatar icon={icon} tone={tone} />)}
       <View style={styles.body}>
         <View style={styles.text}>
-          <AppText variant="bodyMedium" color={appearance === 'dimmed' ? 'secondaryText' : 'text'}>{title}</AppText>
-          {!!subtitle && <AppText variant="caption" color="secondaryText">{subtitle}</AppText>}
+          <AppText variant="bodyMedium" color={appearance === 'dimmed' ? 'secondaryText' : 'text'}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          )}
         </View>
         {accessory}
         {value != null && <AppText variant="bodyBold">{value}</AppText>}
@@ -66,7 +76,9 @@ export function ListRow({
     <SurfaceContext value>
       <View style={[styles.row, styles[appearance]]}>
         {onPress ? (
-          <Touchable aria-label={ariaLabel} onPress={() => onPress()} style={contentStyle}>{content}</Touchable>
+          <Touchable aria-label={ariaLabel} onPress={() => onPress()} style={contentStyle}>
+            {content}
+          </Touchable>
         ) : (
           <View style={contentStyle}>{content}</View>
         )}
@@ -79,7 +91,13 @@ export function ListRow({
 const BORDER_WIDTH = 1.5;
 
 const useStyles = createStyles(({ colors, tones }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.card, borderWidth: BORDER_WIDTH, borderColor: 'transparent' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
+  },
   card: { backgroundColor: colors.surface },
   plain: { borderWidth: 0 },
   warning: { backgroundColor: colors.surface, borderColor: colors.warningBorder },
@@ -98,7 +116,14 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   plainContent: { minHeight: 0, paddingHorizontal: 0, paddingVertical: spacing.xs },
   contentBeforeControl: { paddingRight: 0 },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   // With less room than the basis, the accessory wraps under the text instead of squeezing it.
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
 }));

@@ -27,8 +27,14 @@ export function MenuRow({ icon, label, hint, onPress, accessory, destructive, di
         <Icon name={icon} color={destructive ? 'danger' : 'primary'} />
       </View>
       <View style={styles.text}>
-        <AppText variant="bodyMedium" color={destructive ? 'danger' : 'text'}>{label}</AppText>
-        {!!hint && <AppText variant="caption" color="secondaryText">{hint}</AppText>}
+        <AppText variant="bodyMedium" color={destructive ? 'danger' : 'text'}>
+          {label}
+        </AppText>
+        {!!hint && (
+          <AppText variant="caption" color="secondaryText">
+            {hint}
+          </AppText>
+        )}
       </View>
       {accessory === undefined ? <Icon name="chevron-right" color="secondaryText" /> : accessory}
     </Touchable>
@@ -38,6 +44,13 @@ export function MenuRow({ icon, label, hint, onPress, accessory, destructive, di
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   disabled: { opacity: 0.45 },
-  iconBox: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control, backgroundColor: colors.background },
+  iconBox: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
   text: { flex: 1 },
 }));

@@ -29,13 +29,19 @@ interface MetricTileProps {
 function ChangeFigure({ direction, amount, lowerIsBetter = false }: MetricChange): ReactElement {
   const { t } = useTranslation();
   if (direction === 'flat') {
-    return <AppText variant="label" color="secondaryText">{t('common.change.flat')}</AppText>;
+    return (
+      <AppText variant="label" color="secondaryText">
+        {t('common.change.flat')}
+      </AppText>
+    );
   }
   const tone = (direction === 'down') === lowerIsBetter ? 'success' : 'danger';
   return (
     <View accessible role="img" aria-label={t(`common.change.${direction}`, { amount })} style={styles.change}>
       <Icon name={`arrow-${direction}`} size={14} color={tone} />
-      <AppText variant="label" color={tone}>{amount}</AppText>
+      <AppText variant="label" color={tone}>
+        {amount}
+      </AppText>
     </View>
   );
 }
@@ -45,13 +51,19 @@ export function MetricTile({ label, value, icon, tone = 'primary', change, detai
     <Card accessible style={styles.tile}>
       <View style={styles.labelRow}>
         {icon && <Icon name={icon} size={16} color={tone} />}
-        <AppText variant="caption" color="secondaryText" style={styles.label}>{label}</AppText>
+        <AppText variant="caption" color="secondaryText" style={styles.label}>
+          {label}
+        </AppText>
       </View>
       <View style={styles.valueRow}>
         <AppText variant="figure">{value}</AppText>
         {change && <ChangeFigure {...change} />}
       </View>
-      {!!detail && <AppText variant="caption" color="secondaryText">{detail}</AppText>}
+      {!!detail && (
+        <AppText variant="caption" color="secondaryText">
+          {detail}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -28,16 +28,31 @@ export interface ModalPanelProps {
 }
 
 /** A panel from the bottom of a phone, and a centered dialog on larger screens. */
-export function ModalPanel({ visible, title, subtitle, onClose, hasUnsavedInput, scrollable = true, footer, children }: ModalPanelProps): ReactElement {
+export function ModalPanel({
+  visible,
+  title,
+  subtitle,
+  onClose,
+  hasUnsavedInput,
+  scrollable = true,
+  footer,
+  children,
+}: ModalPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (isConfirmingDiscard && !(visible && hasUnsavedInput)) setIsConfirmingDiscard(false);
+  if (isConfirmingDiscard && !(visible && hasUnsavedInput)) {
+    setIsConfirmingDiscard(false);
+  }
 
   const requestClose = (): void => (hasUnsavedInput ? setIsConfirmingDiscard(true) : onClose());
-  const footerContent = isConfirmingDiscard ? <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} /> : footer;
+  const footerContent = isConfirmingDiscard ? (
+    <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
+  ) : (
+    footer
+  );
 
   return (
     <Modal
@@ -63,13 +78,21 @@ export function ModalPanel({ visible, title, subtitle, onClose, hasUnsavedInput,
             >
               <View style={styles.header}>
                 <View style={styles.titles}>
-                  <AppText role="heading" aria-level={2} variant="heading">{title}</AppText>
-                  {!!subtitle && <AppText variant="caption" color="secondaryText">{subtitle}</AppText>}
+                  <AppText role="heading" aria-level={2} variant="heading">
+                    {title}
+                  </AppText>
+                  {!!subtitle && (
+                    <AppText variant="caption" color="secondaryText">
+                      {subtitle}
+                    </AppText>
+                  )}
                 </View>
                 <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={requestClose} />
               </View>
               {scrollable ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>{children}</ScrollView>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
               ) : (
                 <View style={[styles.content, styles.fill]}>{children}</View>
               )}
@@ -102,7 +125,14 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   },
   dialog: { maxWidth: sizes.formWidth, padding: spacing.sm, paddingTop: 0, borderRadius: radius.panel },
   fixedHeight: { height: 680 },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+  },
   titles: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },

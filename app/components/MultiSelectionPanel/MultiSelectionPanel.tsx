@@ -12,13 +12,20 @@ export interface MultiSelectionPanelProps<Value extends string> extends OptionPa
   onChange: (values: Value[]) => void;
 }
 
-export function MultiSelectionPanel<Value extends string>({ values, onChange, ...panelProps }: MultiSelectionPanelProps<Value>): ReactElement {
+export function MultiSelectionPanel<Value extends string>({
+  values,
+  onChange,
+  ...panelProps
+}: MultiSelectionPanelProps<Value>): ReactElement {
   const { t } = useTranslation();
   const selectedValues = new Set(values);
 
   const toggleOption = (value: Value): void =>
-    onChange(selectedValues.has(value) ? values.filter((selectedValue) => selectedValue !== value) : [...values, value]);
-  const selectAllOptions = (): void => onChange(panelProps.options.filter((option) => !option.disabled).map((option) => option.value));
+    onChange(
+      selectedValues.has(value) ? values.filter((selectedValue) => selectedValue !== value) : [...values, value],
+    );
+  const selectAllOptions = (): void =>
+    onChange(panelProps.options.filter((option) => !option.disabled).map((option) => option.value));
 
   const footer = (
     <>
@@ -34,7 +41,17 @@ export function MultiSelectionPanel<Value extends string>({ values, onChange, ..
     </>
   );
 
-  return <OptionListPanel {...panelProps} role="checkbox" selectedValues={selectedValues} onPressOption={toggleOption} footer={footer} />;
+  return (
+    <OptionListPanel
+      {...panelProps}
+      role="checkbox"
+      selectedValues={selectedValues}
+      onPressOption={toggleOption}
+      footer={footer}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

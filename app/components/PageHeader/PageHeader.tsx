@@ -44,7 +44,13 @@ export function PageHeader({ title, subtitle, statusTone, onBack, actions }: Pag
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.md },
   shrink: { flexShrink: 1 },
   subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -19,14 +19,28 @@ export interface PickerFieldProps extends FieldProps {
 }
 
 /** A form field that shows its value and opens a picker when pressed. */
-export function PickerField({ valueLabel, placeholder, icon = 'chevron-down', disabled, onPress, ...fieldProps }: PickerFieldProps): ReactElement {
+export function PickerField({
+  valueLabel,
+  placeholder,
+  icon = 'chevron-down',
+  disabled,
+  onPress,
+  ...fieldProps
+}: PickerFieldProps): ReactElement {
   const { t } = useTranslation();
   const inputStyles = useInputStyles({ isInvalid: !!fieldProps.error, isDisabled: disabled });
   const text = valueLabel || (placeholder ?? t('common.selection.choose'));
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${fieldProps.label}: ${text}`} disabled={disabled} onPress={() => onPress()} style={[inputStyles.box, styles.box]}>
-        <AppText numberOfLines={1} color={valueLabel ? 'text' : 'secondaryText'} style={styles.text}>{text}</AppText>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${text}`}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={[inputStyles.box, styles.box]}
+      >
+        <AppText numberOfLines={1} color={valueLabel ? 'text' : 'secondaryText'} style={styles.text}>
+          {text}
+        </AppText>
         <Icon name={icon} color="secondaryText" />
       </Touchable>
     </Field>

@@ -16,7 +16,10 @@ interface PickerPillProps<Value extends string> extends Omit<SelectionPanelProps
 }
 
 /** A header pill that shows the selected option and opens the list of all options. */
-export function PickerPill<Value extends string>({ icon = 'store', ...panelProps }: PickerPillProps<Value>): ReactElement {
+export function PickerPill<Value extends string>({
+  icon = 'store',
+  ...panelProps
+}: PickerPillProps<Value>): ReactElement {
   const backgroundColor = useControlBackground();
   const { isCompact } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
@@ -32,7 +35,9 @@ export function PickerPill<Value extends string>({ icon = 'store', ...panelProps
         style={[styles.pill, { backgroundColor, maxWidth: isCompact ? 168 : 280 }]}
       >
         <Icon name={selectedOption?.icon ?? icon} size={16} color="primary" />
-        <AppText variant="captionMedium" numberOfLines={1} style={styles.label}>{selectedOption?.label ?? title}</AppText>
+        <AppText variant="captionMedium" numberOfLines={1} style={styles.label}>
+          {selectedOption?.label ?? title}
+        </AppText>
         <Icon name="chevron-down" size={18} />
       </Touchable>
       <SelectionPanel {...panelProps} visible={isOpen} onClose={() => setIsOpen(false)} />
@@ -41,6 +46,14 @@ export function PickerPill<Value extends string>({ icon = 'store', ...panelProps
 }
 
 const styles = StyleSheet.create({
-  pill: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.md, paddingRight: spacing.sm, borderRadius: radius.pill },
+  pill: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radius.pill,
+  },
   label: { flexShrink: 1 },
 });

@@ -24,7 +24,11 @@ export function RatioBar({ label, ratio, value, detail, tone = 'primary' }: Rati
     <View accessible style={styles.container}>
       <View style={styles.textRow}>
         <AppText style={styles.label}>{label}</AppText>
-        {!!detail && <AppText variant="caption" color="secondaryText">{detail}</AppText>}
+        {!!detail && (
+          <AppText variant="caption" color="secondaryText">
+            {detail}
+          </AppText>
+        )}
         <AppText variant="bodyBold">{value}</AppText>
       </View>
       <View style={styles.track}>

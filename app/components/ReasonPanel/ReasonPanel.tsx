@@ -28,11 +28,17 @@ function VisibleReasonPanel({ commonReasons, onConfirm, children, ...panelProps 
 
   const submitReason = (): void => {
     setWasSubmitted(true);
-    if (isValid && !panelProps.loading && !panelProps.disabled) onConfirm(reason);
+    if (isValid && !panelProps.loading && !panelProps.disabled) {
+      onConfirm(reason);
+    }
   };
 
   return (
-    <ConfirmPanel {...panelProps} hasUnsavedInput={reason !== '' && !commonReasons.includes(reason)} onConfirm={submitReason}>
+    <ConfirmPanel
+      {...panelProps}
+      hasUnsavedInput={reason !== '' && !commonReasons.includes(reason)}
+      onConfirm={submitReason}
+    >
       {children}
       <FilterPillGroup
         label={t('common.reason.commonReasons')}

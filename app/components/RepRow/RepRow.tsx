@@ -14,7 +14,9 @@ export function RepRow({ name, queuePosition, tone, ...rowProps }: RepRowProps):
   const leading = (
     <>
       {queuePosition != null && (
-        <AppText variant="bodyBold" color="secondaryText" align="center" style={styles.position}>{queuePosition}</AppText>
+        <AppText variant="bodyBold" color="secondaryText" align="center" style={styles.position}>
+          {queuePosition}
+        </AppText>
       )}
       <Avatar name={name} tone={tone} />
     </>

@@ -20,7 +20,15 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
-export function Screen({ children, footer, width = 'full', scrollable = true, centered, onRefresh, scrollRef }: ScreenProps): ReactElement {
+export function Screen({
+  children,
+  footer,
+  width = 'full',
+  scrollable = true,
+  centered,
+  onRefresh,
+  scrollRef,
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact, isWide } = useLayout();

@@ -41,7 +41,14 @@ export function SearchField({ value, onChangeText, label }: SearchFieldProps): R
         maxFontSizeMultiplier={2}
         style={[inputStyles.text, styles.input]}
       />
-      {value !== '' && <IconButton icon="close-circle" label={t('common.clearSearch')} color="secondaryText" onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          label={t('common.clearSearch')}
+          color="secondaryText"
+          onPress={() => onChangeText('')}
+        />
+      )}
     </View>
   );
 }

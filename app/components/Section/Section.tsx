@@ -5,7 +5,10 @@ import { SectionHeader } from '@/components/SectionHeader/SectionHeader';
 import { spacing } from '@/config/layout';
 
 /** A header and its rows. */
-export function Section({ children, ...headerProps }: ComponentProps<typeof SectionHeader> & { children: ReactNode }): ReactElement {
+export function Section({
+  children,
+  ...headerProps
+}: ComponentProps<typeof SectionHeader> & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeader {...headerProps} />

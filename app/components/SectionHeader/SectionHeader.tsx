@@ -18,7 +18,11 @@ export function SectionHeader({ title, detail, action, accessory }: SectionHeade
       <AppText role="heading" aria-level={2} variant="subheading" style={styles.title}>
         {title}
       </AppText>
-      {detail !== undefined && <AppText variant="caption" color="secondaryText">{detail}</AppText>}
+      {detail !== undefined && (
+        <AppText variant="caption" color="secondaryText">
+          {detail}
+        </AppText>
+      )}
       {accessory}
       {action && <Button variant="text" label={action.label} onPress={action.onPress} style={styles.action} />}
     </View>

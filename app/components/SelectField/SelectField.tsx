@@ -6,13 +6,27 @@ import { SelectionPanel, type SelectionPanelProps } from '@/components/Selection
 type SelectFieldProps<Value extends string> = Omit<PickerFieldProps, 'valueLabel' | 'onPress'> &
   Pick<SelectionPanelProps<Value>, 'options' | 'value' | 'onChange' | 'emptyMessage'>;
 
-export function SelectField<Value extends string>({ options, value, onChange, emptyMessage, ...fieldProps }: SelectFieldProps<Value>): ReactElement {
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  emptyMessage,
+  ...fieldProps
+}: SelectFieldProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
       <PickerField {...fieldProps} valueLabel={valueLabel} onPress={() => setIsOpen(true)} />
-      <SelectionPanel visible={isOpen} title={fieldProps.label} options={options} value={value} emptyMessage={emptyMessage} onChange={onChange} onClose={() => setIsOpen(false)} />
+      <SelectionPanel
+        visible={isOpen}
+        title={fieldProps.label}
+        options={options}
+        value={value}
+        emptyMessage={emptyMessage}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

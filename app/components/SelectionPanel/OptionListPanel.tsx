@@ -10,7 +10,10 @@ import { matchesSearch } from '@/utils/matchesSearch';
 
 import { OptionRow, type SelectionOption } from './OptionRow';
 
-export interface OptionPanelProps<Value extends string> extends Pick<ModalPanelProps, 'visible' | 'title' | 'subtitle' | 'onClose'> {
+export interface OptionPanelProps<Value extends string> extends Pick<
+  ModalPanelProps,
+  'visible' | 'title' | 'subtitle' | 'onClose'
+> {
   options: readonly SelectionOption<Value>[];
   /** Shown when `options` is empty. */
   emptyMessage?: string;
@@ -25,20 +28,37 @@ interface OptionListPanelProps<Value extends string> extends OptionPanelProps<Va
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 8;
 
 /** A short list sizes the panel to its rows. A long one gets a search field and is virtualized. */
-export function OptionListPanel<Value extends string>({ options, emptyMessage, role, selectedValues, onPressOption, ...panelProps }: OptionListPanelProps<Value>): ReactElement {
+export function OptionListPanel<Value extends string>({
+  options,
+  emptyMessage,
+  role,
+  selectedValues,
+  onPressOption,
+  ...panelProps
+}: OptionListPanelProps<Value>): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  if (!panelProps.visible && query !== '') setQuery('');
+  if (!panelProps.visible && query !== '') {
+    setQuery('');
+  }
 
   const renderOption = (option: SelectionOption<Value>): ReactElement => (
-    <OptionRow key={option.value} option={option} role={role} selected={selectedValues.has(option.value)} onPress={() => onPressOption(option.value)} />
+    <OptionRow
+      key={option.value}
+      option={option}
+      role={role}
+      selected={selectedValues.has(option.value)}
+      onPress={() => onPressOption(option.value)}
+    />
   );
 
   if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
     return (
       <ModalPanel {...panelProps}>
         <View style={styles.list}>{options.map(renderOption)}</View>
-        {options.length === 0 && <EmptyMessage icon="format-list-bulleted" title={t('common.selection.emptyTitle')} message={emptyMessage} />}
+        {options.length === 0 && (
+          <EmptyMessage icon="format-list-bulleted" title={t('common.selection.emptyTitle')} message={emptyMessage} />
+        )}
       </ModalPanel>
     );
   }
@@ -55,7 +75,13 @@ export function OptionListPanel<Value extends string>({ options, emptyMessage, r
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={<EmptyMessage icon="magnify" title={t('common.selection.noMatchesTitle')} message={t('common.selection.noMatchesMessage')} />}
+        ListEmptyComponent={
+          <EmptyMessage
+            icon="magnify"
+            title={t('common.selection.noMatchesTitle')}
+            message={t('common.selection.noMatchesMessage')}
+          />
+        }
       />
     </ModalPanel>
   );

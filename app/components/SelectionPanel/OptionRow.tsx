@@ -38,14 +38,28 @@ export function OptionRow({ option, role, selected, onPress }: OptionRowProps): 
   const styles = useStyles();
   const { label, hint, icon, showInitials, tone, disabled } = option;
   return (
-    <Touchable role={role} aria-checked={selected} disabled={disabled} onPress={onPress} style={[styles.row, selected && styles.selected, disabled && styles.disabled]}>
+    <Touchable
+      role={role}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.row, selected && styles.selected, disabled && styles.disabled]}
+    >
       {icon && <Avatar icon={icon} tone={tone} />}
       {showInitials && <Avatar name={label} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="bodyMedium">{label}</AppText>
-        {!!hint && <AppText variant="caption" color="secondaryText">{hint}</AppText>}
+        {!!hint && (
+          <AppText variant="caption" color="secondaryText">
+            {hint}
+          </AppText>
+        )}
       </View>
-      <Icon name={INDICATOR_ICONS[role][selected ? 'selected' : 'unselected']} size={22} color={selected ? 'primary' : 'secondaryText'} />
+      <Icon
+        name={INDICATOR_ICONS[role][selected ? 'selected' : 'unselected']}
+        size={22}
+        color={selected ? 'primary' : 'secondaryText'}
+      />
     </Touchable>
   );
 }

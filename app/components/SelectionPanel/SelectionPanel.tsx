@@ -10,10 +10,16 @@ export interface SelectionPanelProps<Value extends string> extends OptionPanelPr
 }
 
 /** Picks one option, and closes. */
-export function SelectionPanel<Value extends string>({ value, onChange, ...panelProps }: SelectionPanelProps<Value>): ReactElement {
+export function SelectionPanel<Value extends string>({
+  value,
+  onChange,
+  ...panelProps
+}: SelectionPanelProps<Value>): ReactElement {
   const selectOption = (selectedValue: Value): void => {
     panelProps.onClose();
     onChange(selectedValue);
   };
-  return <OptionListPanel {...panelProps} role="radio" selectedValues={new Set([value])} onPressOption={selectOption} />;
+  return (
+    <OptionListPanel {...panelProps} role="radio" selectedValues={new Set([value])} onPressOption={selectOption} />
+  );
 }

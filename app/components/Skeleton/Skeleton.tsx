@@ -24,7 +24,9 @@ export function Skeleton({ height = 58, count = 1, horizontal }: SkeletonProps):
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    if (isMotionReduced) return undefined;
+    if (isMotionReduced) {
+      return undefined;
+    }
     const animation = Animated.loop(
       Animated.sequence([
         Animated.timing(opacity, { ...PULSE_CONFIG, toValue: 0.5 }),
@@ -36,7 +38,12 @@ export function Skeleton({ height = 58, count = 1, horizontal }: SkeletonProps):
   }, [opacity, isMotionReduced]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[horizontal ? styles.row : styles.column, { opacity }]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[horizontal ? styles.row : styles.column, { opacity }]}
+    >
       {Array.from({ length: count }, (_, index) => (
         <View key={index} style={[styles.block, { height, backgroundColor }]} />
       ))}

@@ -14,7 +14,13 @@ export function DragHandle({ name, ...actions }: MoveActions & { name: string })
   const moveProps = useMoveProps(actions);
   return (
     <Sortable.Handle>
-      <View accessible role="button" aria-label={t('common.sort.reorder', { name })} style={styles.handle} {...moveProps}>
+      <View
+        accessible
+        role="button"
+        aria-label={t('common.sort.reorder', { name })}
+        style={styles.handle}
+        {...moveProps}
+      >
         <Icon name="drag-horizontal-variant" size={22} color="secondaryText" />
       </View>
     </Sortable.Handle>

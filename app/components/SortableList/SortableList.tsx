@@ -36,14 +36,26 @@ interface SortableListProps<Item> {
   scrollRef?: AnimatedRef<ScrollView>;
 }
 
-export function SortableList<Item>({ items, getKey, getLabel, renderItem, onReorder, onDragStart, onDragEnd, disabled = false, scrollRef }: SortableListProps<Item>): ReactElement {
+export function SortableList<Item>({
+  items,
+  getKey,
+  getLabel,
+  renderItem,
+  onReorder,
+  onDragStart,
+  onDragEnd,
+  disabled = false,
+  scrollRef,
+}: SortableListProps<Item>): ReactElement {
   // A drag keeps the items that it started with, so that a refresh does not move rows under the pointer.
   const [dragItems, setDragItems] = useState<Item[] | null>(null);
   const displayedItems = dragItems ?? items;
 
   const moveItem = (fromIndex: number, toIndex: number): void => {
     const item = displayedItems[fromIndex];
-    if (item === undefined || fromIndex === toIndex) return;
+    if (item === undefined || fromIndex === toIndex) {
+      return;
+    }
     const reorderedItems = displayedItems.filter((_, index) => index !== fromIndex);
     reorderedItems.splice(toIndex, 0, item);
     onReorder(reorderedItems, { item, fromIndex, toIndex });
@@ -61,7 +73,9 @@ export function SortableList<Item>({ items, getKey, getLabel, renderItem, onReor
   };
 
   const renderSortableItem: SortableGridRenderItem<Item> = ({ item, index }) => {
-    if (disabled) return renderItem({ item, index, dragHandle: null });
+    if (disabled) {
+      return renderItem({ item, index, dragHandle: null });
+    }
     const actions: MoveActions = {
       moveUp: index > 0 ? () => moveItem(index, index - 1) : undefined,
       moveDown: index < displayedItems.length - 1 ? () => moveItem(index, index + 1) : undefined,

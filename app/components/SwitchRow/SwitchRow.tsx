@@ -19,9 +19,20 @@ export function SwitchRow({ label, hint, value, onValueChange, disabled }: Switc
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      <Touchable role="none" accessible={false} tabIndex={-1} disabled={disabled} onPress={() => onValueChange(!value)} style={styles.text}>
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onValueChange(!value)}
+        style={styles.text}
+      >
         <AppText variant="bodyMedium">{label}</AppText>
-        {!!hint && <AppText variant="caption" color="secondaryText">{hint}</AppText>}
+        {!!hint && (
+          <AppText variant="caption" color="secondaryText">
+            {hint}
+          </AppText>
+        )}
       </Touchable>
       <View>
         <Switch
@@ -42,6 +53,12 @@ export function SwitchRow({ label, hint, value, onValueChange, disabled }: Switc
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.lg },
-  text: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  text: {
+    flex: 1,
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   webSwitch: { height: 24 },
 });

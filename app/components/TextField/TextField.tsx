@@ -57,7 +57,11 @@ export function TextField({
           style={[inputStyles.text, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
-        {!!suffix && <AppText color="secondaryText" style={styles.suffix}>{suffix}</AppText>}
+        {!!suffix && (
+          <AppText color="secondaryText" style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
         {secureTextEntry && (
           <IconButton
             icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

@@ -20,12 +20,20 @@ export function ToastHost(): ReactElement | null {
   }, []);
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast) {
+      return undefined;
+    }
     const timeout = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);
 
-  return toast && <FadeIn key={toast.title} offsetY={-16} style={styles.host}><Toast {...toast} /></FadeIn>;
+  return (
+    toast && (
+      <FadeIn key={toast.title} offsetY={-16} style={styles.host}>
+        <Toast {...toast} />
+      </FadeIn>
+    )
+  );
 }
 
 const styles = StyleSheet.create({ host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' } });
