@@ -1,0 +1,38 @@
+"""Engine construction and migrations."""
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, NullPool, create_engine, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+CONNECT_TIMEOUT_S = 2
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=10,
+        max_overflow=5,
+        pool_timeout=5,
+        # Statement parameters include password hashes and customer notes, which must not reach the logs.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False, autoflush=False)
+
+
+def apply_migrations(database_url: str) -> None:
+    config = Config()
+    config.set_main_option("script_location", "floorturn:migrations")
+    with create_engine(build_driver_url(database_url), poolclass=NullPool).begin() as connection:
+        config.attributes["connection"] = connection
+        command.upgrade(config, "head")
