@@ -1,0 +1,49 @@
+"""Which roles may do what, and which stores a user may see. A role that lacks an action gets 403; an id outside
+the user's scope gets 404."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from floorturn.errors import ForbiddenError, NotFoundError
+from floorturn.models import Role, Store, User
+
+FLOOR_MANAGER_ROLES = frozenset({Role.STORE_MANAGER, Role.CORPORATE})
+FLOOR_ROLES = FLOOR_MANAGER_ROLES | {Role.REP}
+MANAGER_ROLES = FLOOR_MANAGER_ROLES | {Role.REGIONAL}
+STAFF_ROLES = MANAGER_ROLES | {Role.REP}
+ALL_ROLES = frozenset(Role)
+
+
+def authorize_user(user: User, roles: Collection[Role]) -> None:
+    if user.must_change_password:
+        raise ForbiddenError("password_change_required", "Choose a new password first.")
+    if user.role not in roles:
+        raise ForbiddenError
+
+
+def can_access_store(user: User, store: Store) -> bool:
+    if store.org_id != user.org_id:
+        return False
+    if user.role == Role.CORPORATE:
+        return True
+    if user.role == Role.REGIONAL:
+        return store.region_id in user.region_ids
+    return store.id in user.store_ids
+
+
+def require_store_access(user: User, store: Store | None) -> Store:
+    if store is None or not can_access_store(user, store):
+        raise NotFoundError("store")
+    return store
+
+
+async def get_accessible_store(session: AsyncSession, user: User, store_id: UUID) -> Store:
+    return require_store_access(user, await session.get(Store, store_id))
+
+
+async def list_accessible_stores(session: AsyncSession, user: User) -> list[Store]:
+    stores = await session.scalars(select(Store).where(Store.org_id == user.org_id).order_by(Store.name, Store.id))
+    return [store for store in stores if can_access_store(user, store)]

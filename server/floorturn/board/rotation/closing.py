@@ -1,0 +1,40 @@
+"""Clearing the floor: at local midnight, and when a store is deactivated."""
+
+from dataclasses import replace
+from datetime import time, timedelta
+
+from floorturn.board.rotation.assignment import unassign_up
+from floorturn.board.rotation.overrides import mark_up_unserved, restore_turn
+from floorturn.board.rotation.queue import remove_rep
+from floorturn.board.state import BoardState
+from floorturn.clock import to_instant, to_local_date
+from floorturn.models import EventKind, UpState
+
+
+def close_floor(board: BoardState, kind: EventKind, reason: str | None = None) -> None:
+    for up in board.list_ups(UpState.UNASSIGNED, UpState.PENDING):
+        restore_turn(board, up)
+        unassign_up(up)
+        mark_up_unserved(board, up)
+    # From the end of the queue, so that no event moves another rep.
+    for rep in sorted(board.reps.values(), key=lambda rep: rep.queue_position or 0, reverse=True):
+        remove_rep(board, rep, reason, kind)
+
+
+def apply_midnight_reset(board: BoardState) -> None:
+    store = board.store
+    local_date = to_local_date(board.now, store.timezone)
+    if local_date <= store.business_date:
+        return
+    # Dated at the midnight that ended the business date, so that downtime does not lengthen visits and shifts.
+    midnight = to_instant(store.business_date + timedelta(days=1), time(0), store.timezone)
+    close_floor(replace(board, now=midnight, actor_id=None), EventKind.MIDNIGHT_RESET)
+    store.business_date = local_date
+    board.has_settings_change = True
+
+
+def change_timezone(board: BoardState, timezone: str) -> None:
+    """Adopts the new zone's current date, so that the edit itself triggers no midnight reset."""
+    board.store.timezone = timezone
+    board.store.business_date = to_local_date(board.now, timezone)
+    board.has_settings_change = True

@@ -1,0 +1,43 @@
+"""Errors that services raise. `message` and the values of `fields` are shown to users."""
+
+
+class ApiError(Exception):
+    status_code: int
+
+    def __init__(self, code: str, message: str, fields: dict[str, str] | None = None) -> None:
+        super().__init__(code)
+        self.code = code
+        self.message = message
+        self.fields = fields
+
+
+class UnauthenticatedError(ApiError):
+    status_code = 401
+
+    def __init__(self) -> None:
+        super().__init__("unauthenticated", "Your session has ended. Sign in again.")
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+
+    def __init__(self, code: str = "forbidden", message: str = "Your role doesn't allow this.") -> None:
+        super().__init__(code, message)
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+
+    def __init__(self, entity_name: str) -> None:
+        super().__init__("not_found", f"That {entity_name} wasn't found.")
+
+
+class ConflictError(ApiError):
+    status_code = 409
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+
+    def __init__(self, fields: dict[str, str]) -> None:
+        super().__init__("invalid_input", next(iter(fields.values())), fields)

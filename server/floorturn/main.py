@@ -1,0 +1,76 @@
+"""Builds the FastAPI application from the dependencies that an entry point hands in."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from fastapi import FastAPI
+
+from floorturn.auth.passwords import PasswordHasher
+from floorturn.board.listener import BoardListener
+from floorturn.clock import Clock, get_utc_now
+from floorturn.config import Settings
+from floorturn.context import AppContext
+from floorturn.database import create_database_engine, create_session_factory
+from floorturn.error_handlers import ErrorRead, register_error_handlers
+from floorturn.middleware import ServerTimeMiddleware
+from floorturn.push.dispatcher import PushDispatcher
+from floorturn.push.gateway import PushGateway
+from floorturn.routes import ROUTERS
+from floorturn.scheduler import add_jobs
+
+
+def create_app(
+    settings: Settings,
+    *,
+    clock: Clock = get_utc_now,
+    push_gateway: PushGateway | None = None,
+    password_hasher: PasswordHasher | None = None,
+    scheduler: AsyncIOScheduler | None = None,
+) -> FastAPI:
+    """Without `scheduler` no job runs by itself; tests call the jobs."""
+    engine = create_database_engine(settings.database_url)
+    context = AppContext(
+        settings=settings,
+        clock=clock,
+        session_factory=create_session_factory(engine),
+        password_hasher=password_hasher or PasswordHasher(),
+        push_dispatcher=PushDispatcher(push_gateway),
+    )
+    board_listener = BoardListener(settings.database_url)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        listener_task = asyncio.create_task(board_listener.run())
+        if scheduler is not None:
+            add_jobs(scheduler, context)
+            scheduler.start()
+        yield
+        if scheduler is not None:
+            scheduler.shutdown(wait=False)
+        listener_task.cancel()
+        await asyncio.wait([listener_task])
+        await engine.dispose()
+
+    app = FastAPI(
+        title="Floorturn",
+        version=version("floorturn"),
+        lifespan=manage_lifespan,
+        # The app's generated hooks are named after the operation ids.
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorRead}},
+        # The documentation pages load their scripts from a third party's CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = context
+    app.state.board_listener = board_listener
+    app.add_middleware(ServerTimeMiddleware, clock=clock)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    if settings.web_build_directory is not None:
+        app.frontend("/app", directory=settings.web_build_directory, fallback="index.html")
+    return app
