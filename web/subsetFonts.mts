@@ -1,15 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import subsetFont from 'subset-font';
-import type { Plugin } from 'vite';
-
-import { ICON_NAMES } from '../app/config/icons';
+import { runnerImport, type Plugin } from 'vite';
 
 const STYLESHEET_ID = 'virtual:fonts.css';
 const RESOLVED_STYLESHEET_ID = `\0${STYLESHEET_ID}`;
 const TEXT_FONT_NAMES = ['Raleway-Bold', 'Roboto-Regular', 'Roboto-Medium', 'Roboto-Bold'];
 
 const require = createRequire(import.meta.url);
+const ICON_LIST_PATH = require.resolve('../app/config/icons.ts');
 const ICON_FONT_PATH =
   require.resolve('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 const GLYPH_MAP_PATH =
@@ -20,7 +19,8 @@ const TEXT_CHARACTERS = `${LATIN_1_CHARACTERS}–—‘’“”•…€−\u20
 
 async function readGlyphMap(): Promise<Record<string, number>> {
   const glyphMap = JSON.parse(await readFile(GLYPH_MAP_PATH, 'utf8')) as Record<string, number>;
-  const iconNames = new Set<string>(ICON_NAMES);
+  const { module } = await runnerImport<{ ICON_NAMES: string[] }>(ICON_LIST_PATH);
+  const iconNames = new Set(module.ICON_NAMES);
   return Object.fromEntries(Object.entries(glyphMap).filter(([name]) => iconNames.has(name)));
 }
 
@@ -51,6 +51,7 @@ export function subsetFonts(): Plugin {
     resolveId: (id) => (id === STYLESHEET_ID ? RESOLVED_STYLESHEET_ID : null),
     async load(id) {
       if (id === RESOLVED_STYLESHEET_ID) {
+        this.addWatchFile(ICON_LIST_PATH);
         return createStylesheet();
       }
       if (id === GLYPH_MAP_PATH) {

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   text: { flex: 1 },
-  action: { maxWidth: '40%', margin: -spacing.sm, paddingHorizontal: spacing.sm },
+  action: { maxWidth: '40%', margin: -spacing.sm },
 });

@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    minWidth: 96,
+    padding: spacing.sm,
     borderRadius: radius.control,
   },
   small: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },

@@ -28,7 +28,7 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <View style={[styles.field, style]}>
-      <View style={styles.labelRow}>
+      <View style={[styles.labelRow, prominent && styles.prominentLabelRow]}>
         <AppText
           variant={prominent ? 'subheading' : 'caption'}
           color={prominent ? 'text' : 'secondaryText'}
@@ -64,8 +64,9 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.sm },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  field: { gap: spacing.xs },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 2 },
+  prominentLabelRow: { paddingVertical: spacing.xs },
   errorRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flex: 1 },
 });

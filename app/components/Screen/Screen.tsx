@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +33,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const { isCompact, isWide } = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
 
   const safeAreaPadding = {
@@ -47,6 +49,7 @@ export function Screen({
   const contentStyle = [columnStyle, styles.content, !isCompact && styles.spaciousContent];
   // On a tall, wide window the footer follows the form instead of sitting far below it.
   const isFooterAdjacent = isWide && !!footer && !centered;
+  const isFooterOverContent = !scrollable || contentHeight > viewportHeight + 1;
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
@@ -57,7 +60,11 @@ export function Screen({
             ref={scrollRef}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
-            style={isFooterAdjacent && styles.contentHeight}
+            {...(!!footer && {
+              onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
+              onContentSizeChange: (_, height) => setContentHeight(height),
+            })}
+            style={isFooterAdjacent && styles.fitContent}
             contentContainerStyle={[contentStyle, styles.scrollContent, centered && styles.centered]}
           >
             {children}
@@ -65,7 +72,9 @@ export function Screen({
         ) : (
           <View style={[contentStyle, styles.fill]}>{children}</View>
         )}
-        {!!footer && <View style={[columnStyle, styles.footer]}>{footer}</View>}
+        {!!footer && (
+          <View style={[columnStyle, styles.footer, isFooterOverContent && styles.footerDivider]}>{footer}</View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -78,7 +87,14 @@ const useStyles = createStyles(({ colors }) => ({
   content: { paddingTop: spacing.lg, gap: spacing.md },
   spaciousContent: { paddingTop: spacing.xl, gap: spacing.lg },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
-  contentHeight: { flexGrow: 0 },
+  fitContent: { flexGrow: 0 },
   centered: { justifyContent: 'center' },
-  footer: { paddingTop: spacing.sm, paddingBottom: spacing.md, gap: spacing.sm },
+  footer: {
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    gap: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  footerDivider: { borderColor: colors.border },
 }));

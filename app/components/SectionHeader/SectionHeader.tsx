@@ -30,8 +30,15 @@ export function SectionHeader({ title, detail, action, accessory }: SectionHeade
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 28, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  header: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: spacing.md,
+  },
   title: { flexGrow: 1, flexShrink: 1 },
   // The touch target overflows the header, so that headers with and without an action line up.
-  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm, paddingHorizontal: spacing.sm },
+  action: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 });

@@ -29,7 +29,7 @@ export function Skeleton({ height = 58, count = 1, horizontal }: SkeletonProps):
     }
     const animation = Animated.loop(
       Animated.sequence([
-        Animated.timing(opacity, { ...PULSE_CONFIG, toValue: 0.5 }),
+        Animated.timing(opacity, { ...PULSE_CONFIG, toValue: 0.6 }),
         Animated.timing(opacity, { ...PULSE_CONFIG, toValue: 1 }),
       ]),
     );

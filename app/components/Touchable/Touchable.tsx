@@ -3,6 +3,8 @@ import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type 
 
 import { createStyles } from '@/config/theme';
 
+import { getSpaceKeyProps } from './getSpaceKeyProps';
+
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -18,6 +20,7 @@ export function Touchable({ style, children, ...pressableProps }: TouchableProps
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={[styles.container, style]}
+      {...getSpaceKeyProps(pressableProps.role)}
       {...pressableProps}
     >
       {({ pressed }) => (
