@@ -24,8 +24,7 @@ export function MultiSelectionPanel<Value extends string>({
     onChange(
       selectedValues.has(value) ? values.filter((selectedValue) => selectedValue !== value) : [...values, value],
     );
-  const selectAllOptions = (): void =>
-    onChange(panelProps.options.filter((option) => !option.disabled).map((option) => option.value));
+  const enabledValues = panelProps.options.filter((option) => !option.disabled).map((option) => option.value);
 
   const footer = (
     <>
@@ -34,7 +33,11 @@ export function MultiSelectionPanel<Value extends string>({
         {values.length > 0 ? (
           <Button variant="text" label={t('common.selection.clear')} onPress={() => onChange([])} />
         ) : (
-          <Button variant="text" label={t('common.selection.selectAll')} onPress={selectAllOptions} />
+          <Button
+            variant="text"
+            label={t('common.selection.selectAll', { count: enabledValues.length })}
+            onPress={() => onChange(enabledValues)}
+          />
         )}
       </View>
       <Button label={t('common.done')} onPress={panelProps.onClose} />
