@@ -1,0 +1,817 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from './baseApi';
+export const addTagTypes = ['health', 'board', 'auth', 'push', 'stores'] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/health/ready` }),
+        providesTags: ['health'],
+      }),
+      getBoard: build.query<GetBoardApiResponse, GetBoardApiArg>({
+        query: (queryArg) => ({
+          url: `/board`,
+          params: {
+            store: queryArg.store,
+          },
+        }),
+        providesTags: ['board'],
+      }),
+      createUp: build.mutation<CreateUpApiResponse, CreateUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups`,
+          method: 'POST',
+          body: queryArg.upCreate,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      listUps: build.query<ListUpsApiResponse, ListUpsApiArg>({
+        query: (queryArg) => ({
+          url: `/ups`,
+          params: {
+            store: queryArg.store,
+            rep_id: queryArg.repId,
+            date: queryArg.date,
+            state: queryArg.state,
+            accepted_only: queryArg.acceptedOnly,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['board'],
+      }),
+      updateUp: build.mutation<UpdateUpApiResponse, UpdateUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}`,
+          method: 'PATCH',
+          body: queryArg.upUpdate,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      getUp: build.query<GetUpApiResponse, GetUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}`,
+        }),
+        providesTags: ['board'],
+      }),
+      acceptUp: build.mutation<AcceptUpApiResponse, AcceptUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/accept`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      finishUp: build.mutation<FinishUpApiResponse, FinishUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/finish`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      deferOutcome: build.mutation<DeferOutcomeApiResponse, DeferOutcomeApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/defer-outcome`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      cancelUp: build.mutation<CancelUpApiResponse, CancelUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/cancel`,
+          method: 'POST',
+          body: queryArg.upCancelRequest,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      reassignUp: build.mutation<ReassignUpApiResponse, ReassignUpApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/reassign`,
+          method: 'POST',
+          body: queryArg.upReassignRequest,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      offerUpAgain: build.mutation<OfferUpAgainApiResponse, OfferUpAgainApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/offer-again`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['board'],
+      }),
+      sendUpToRotation: build.mutation<SendUpToRotationApiResponse, SendUpToRotationApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/send-to-rotation`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['board'],
+      }),
+      markUpUnserved: build.mutation<MarkUpUnservedApiResponse, MarkUpUnservedApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/mark-unserved`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['board'],
+      }),
+      submitOutcome: build.mutation<SubmitOutcomeApiResponse, SubmitOutcomeApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/outcome`,
+          method: 'POST',
+          body: queryArg.outcomeCreate,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      correctOutcome: build.mutation<CorrectOutcomeApiResponse, CorrectOutcomeApiArg>({
+        query: (queryArg) => ({
+          url: `/ups/${encodeURIComponent(String(queryArg.upId))}/correct-outcome`,
+          method: 'POST',
+          body: queryArg.outcomeCorrection,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      getRepResults: build.query<GetRepResultsApiResponse, GetRepResultsApiArg>({
+        query: (queryArg) => ({
+          url: `/reps/${encodeURIComponent(String(queryArg.repId))}/results`,
+          params: {
+            store: queryArg.store,
+          },
+        }),
+        providesTags: ['board'],
+      }),
+      checkIn: build.mutation<CheckInApiResponse, CheckInApiArg>({
+        query: (queryArg) => ({
+          url: `/queue/check-in`,
+          method: 'POST',
+          body: queryArg.queueRequest,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      checkOut: build.mutation<CheckOutApiResponse, CheckOutApiArg>({
+        query: (queryArg) => ({
+          url: `/queue/check-out`,
+          method: 'POST',
+          body: queryArg.queueRequest,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      takeBreak: build.mutation<TakeBreakApiResponse, TakeBreakApiArg>({
+        query: (queryArg) => ({
+          url: `/queue/break`,
+          method: 'POST',
+          body: queryArg.queueRequest,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      removeRep: build.mutation<RemoveRepApiResponse, RemoveRepApiArg>({
+        query: (queryArg) => ({
+          url: `/queue/remove`,
+          method: 'POST',
+          body: queryArg.queueRemoveRequest,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      reorderQueue: build.mutation<ReorderQueueApiResponse, ReorderQueueApiArg>({
+        query: (queryArg) => ({
+          url: `/queue/order`,
+          method: 'PATCH',
+          body: queryArg.queueOrderUpdate,
+        }),
+        invalidatesTags: ['board'],
+      }),
+      listQueueEvents: build.query<ListQueueEventsApiResponse, ListQueueEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/queue/events`,
+          params: {
+            store: queryArg.store,
+            date: queryArg.date,
+            rep_id: queryArg.repId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ['board'],
+      }),
+      signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/login`,
+          method: 'POST',
+          body: queryArg.loginRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/password`,
+          method: 'POST',
+          body: queryArg.passwordChangeRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshSession: build.mutation<RefreshSessionApiResponse, RefreshSessionApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshTokenRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/logout`,
+          method: 'POST',
+          body: queryArg.refreshTokenRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      getCurrentUser: build.query<GetCurrentUserApiResponse, GetCurrentUserApiArg>({
+        query: () => ({ url: `/users/me` }),
+        providesTags: ['auth'],
+      }),
+      updatePushToken: build.mutation<UpdatePushTokenApiResponse, UpdatePushTokenApiArg>({
+        query: (queryArg) => ({
+          url: `/users/me/push-token`,
+          method: 'PUT',
+          body: queryArg.pushTokenUpdate,
+        }),
+        invalidatesTags: ['push'],
+      }),
+      listStores: build.query<ListStoresApiResponse, ListStoresApiArg>({
+        query: () => ({ url: `/stores` }),
+        providesTags: ['stores'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = /** status 200 Successful Response */ HealthRead;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ HealthRead;
+export type GetReadinessApiArg = void;
+export type GetBoardApiResponse = /** status 200 Successful Response */ BoardReadRead;
+export type GetBoardApiArg = {
+  store: string;
+};
+export type CreateUpApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type CreateUpApiArg = {
+  upCreate: UpCreate;
+};
+export type ListUpsApiResponse = /** status 200 Successful Response */ UpPageRead;
+export type ListUpsApiArg = {
+  store: string;
+  repId?: string | null;
+  date?: string | null;
+  state?: UpState | null;
+  /** Only the visits that a be-back can be linked to. */
+  acceptedOnly?: boolean;
+  /** Words to find in the customer label or the notes. */
+  search?: string;
+  cursor?: string | null;
+};
+export type UpdateUpApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type UpdateUpApiArg = {
+  upId: string;
+  upUpdate: UpUpdate;
+};
+export type GetUpApiResponse = /** status 200 Successful Response */ UpDetailReadRead;
+export type GetUpApiArg = {
+  upId: string;
+};
+export type AcceptUpApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type AcceptUpApiArg = {
+  upId: string;
+  body: UpStepRequest | null;
+};
+export type FinishUpApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type FinishUpApiArg = {
+  upId: string;
+  body: UpStepRequest | null;
+};
+export type DeferOutcomeApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type DeferOutcomeApiArg = {
+  upId: string;
+  body: UpStepRequest | null;
+};
+export type CancelUpApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type CancelUpApiArg = {
+  upId: string;
+  upCancelRequest: UpCancelRequest;
+};
+export type ReassignUpApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type ReassignUpApiArg = {
+  upId: string;
+  upReassignRequest: UpReassignRequest;
+};
+export type OfferUpAgainApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type OfferUpAgainApiArg = {
+  upId: string;
+};
+export type SendUpToRotationApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type SendUpToRotationApiArg = {
+  upId: string;
+};
+export type MarkUpUnservedApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type MarkUpUnservedApiArg = {
+  upId: string;
+};
+export type SubmitOutcomeApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type SubmitOutcomeApiArg = {
+  upId: string;
+  outcomeCreate: OutcomeCreate;
+};
+export type CorrectOutcomeApiResponse = /** status 200 Successful Response */ UpReadRead;
+export type CorrectOutcomeApiArg = {
+  upId: string;
+  outcomeCorrection: OutcomeCorrection;
+};
+export type GetRepResultsApiResponse = /** status 200 Successful Response */ RepResultsReadRead;
+export type GetRepResultsApiArg = {
+  repId: string;
+  store: string;
+};
+export type CheckInApiResponse = /** status 200 Successful Response */ RepStatusRead;
+export type CheckInApiArg = {
+  queueRequest: QueueRequest;
+};
+export type CheckOutApiResponse = /** status 200 Successful Response */ RepStatusRead;
+export type CheckOutApiArg = {
+  queueRequest: QueueRequest;
+};
+export type TakeBreakApiResponse = /** status 200 Successful Response */ RepStatusRead;
+export type TakeBreakApiArg = {
+  queueRequest: QueueRequest;
+};
+export type RemoveRepApiResponse = /** status 200 Successful Response */ RepStatusRead;
+export type RemoveRepApiArg = {
+  queueRemoveRequest: QueueRemoveRequest;
+};
+export type ReorderQueueApiResponse = /** status 200 Successful Response */ RepStatusRead[];
+export type ReorderQueueApiArg = {
+  queueOrderUpdate: QueueOrderUpdate;
+};
+export type ListQueueEventsApiResponse = /** status 200 Successful Response */ QueueEventPage;
+export type ListQueueEventsApiArg = {
+  store: string;
+  date?: string | null;
+  repId?: string | null;
+  cursor?: string | null;
+};
+export type SignInApiResponse = /** status 200 Successful Response */ SessionRead;
+export type SignInApiArg = {
+  loginRequest: LoginRequest;
+};
+export type ChangePasswordApiResponse = /** status 200 Successful Response */ SessionRead;
+export type ChangePasswordApiArg = {
+  passwordChangeRequest: PasswordChangeRequest;
+};
+export type RefreshSessionApiResponse = /** status 200 Successful Response */ SessionRead;
+export type RefreshSessionApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  refreshTokenRequest: RefreshTokenRequest;
+};
+export type GetCurrentUserApiResponse = /** status 200 Successful Response */ UserRead;
+export type GetCurrentUserApiArg = void;
+export type UpdatePushTokenApiResponse = unknown;
+export type UpdatePushTokenApiArg = {
+  pushTokenUpdate: PushTokenUpdate;
+};
+export type ListStoresApiResponse = /** status 200 Successful Response */ StoreRead[];
+export type ListStoresApiArg = void;
+export type HealthRead = {
+  status: 'ok';
+};
+export type ErrorRead = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type RepState = 'off' | 'available' | 'pending_accept' | 'with_customer' | 'awaiting_outcome' | 'break';
+export type BoardRepRead = {
+  user_id: string;
+  display_name: string;
+  state: RepState;
+  state_changed_at: string;
+  queue_position: number | null;
+  checked_in_at: string | null;
+  last_up_at: string | null;
+  current_up_id: string | null;
+  accept_deadline_at: string | null;
+  pending_outcome_count: number;
+  customers_ahead_count: number | null;
+  /** Set while available; the rep is idle from then on. */
+  idle_threshold_at: string | null;
+  is_eligible: boolean;
+  /** Available, but passed over until an outcome is logged. */
+  is_blocked: boolean;
+  /** Busy with a visit that did not consume the turn. */
+  is_turn_held: boolean;
+};
+export type VisitType = 'walk_in' | 'be_back' | 'appointment';
+export type UpState = 'unassigned' | 'pending' | 'accepted' | 'finished' | 'outcome_logged' | 'cancelled' | 'unserved';
+export type QuestionType = 'yes_no' | 'single_choice' | 'number';
+export type QuestionSnapshot = {
+  id: string;
+  label: string;
+  type: QuestionType;
+  options: string[];
+  required: boolean;
+  counts_as_sold_value: string | null;
+};
+export type UpRead = {
+  id: string;
+  store_id: string;
+  visit_type: VisitType;
+  state: UpState;
+  logged_by: string;
+  customer_label: string | null;
+  note: string | null;
+  rep_note: string | null;
+  original_up_id: string | null;
+  assigned_rep_id: string | null;
+  requested_rep_id: string | null;
+  reserved_rep_id: string | null;
+  skipped_rep_ids: string[];
+  consumed_turn: boolean;
+  business_date: string;
+  created_at: string;
+  assigned_at: string | null;
+  accept_deadline_at: string | null;
+  accepted_at: string | null;
+  finished_at: string | null;
+  /** Empty until the visit has finished. */
+  question_snapshot: QuestionSnapshot[];
+  is_sold: boolean | null;
+};
+export type UpReadRead = {
+  id: string;
+  store_id: string;
+  visit_type: VisitType;
+  state: UpState;
+  logged_by: string;
+  customer_label: string | null;
+  note: string | null;
+  rep_note: string | null;
+  original_up_id: string | null;
+  assigned_rep_id: string | null;
+  requested_rep_id: string | null;
+  reserved_rep_id: string | null;
+  skipped_rep_ids: string[];
+  consumed_turn: boolean;
+  business_date: string;
+  created_at: string;
+  assigned_at: string | null;
+  accept_deadline_at: string | null;
+  accepted_at: string | null;
+  finished_at: string | null;
+  /** Empty until the visit has finished. */
+  question_snapshot: QuestionSnapshot[];
+  is_sold: boolean | null;
+  /** True while the up waits after a skip. */
+  needs_manager: boolean;
+};
+export type VisitTypeCounts = {
+  walk_in: number;
+  be_back: number;
+  appointment: number;
+};
+export type ResultCounts = {
+  traffic_count: number;
+  outcome_count: number;
+  sold_count: number;
+  pending_outcome_count: number;
+};
+export type ResultCountsRead = {
+  traffic_count: number;
+  outcome_count: number;
+  sold_count: number;
+  pending_outcome_count: number;
+  closing_percentage: number | null;
+};
+export type BoardRead = {
+  store_id: string;
+  version: number;
+  business_date: string;
+  timezone: string;
+  accept_timeout_s: number;
+  block_on_pending_outcome: boolean;
+  next_rep_id: string | null;
+  /** The queue in order, then the other reps by name. */
+  reps: BoardRepRead[];
+  /** The open ups that the caller may see, oldest first. */
+  ups: UpRead[];
+  waiting_count: number;
+  /** The calling rep's newest finished ups without an outcome. */
+  pending_outcomes: UpRead[];
+  visit_type_counts: VisitTypeCounts;
+  /** Today: a rep's own, a manager's store, null for a display. */
+  results: ResultCounts | null;
+  /** The latest skip or manager action on the calling rep's turn. */
+  notice_event_id: string | null;
+};
+export type BoardReadRead = {
+  store_id: string;
+  version: number;
+  business_date: string;
+  timezone: string;
+  accept_timeout_s: number;
+  block_on_pending_outcome: boolean;
+  next_rep_id: string | null;
+  /** The queue in order, then the other reps by name. */
+  reps: BoardRepRead[];
+  /** The open ups that the caller may see, oldest first. */
+  ups: UpReadRead[];
+  waiting_count: number;
+  /** The calling rep's newest finished ups without an outcome. */
+  pending_outcomes: UpReadRead[];
+  visit_type_counts: VisitTypeCounts;
+  /** Today: a rep's own, a manager's store, null for a display. */
+  results: ResultCountsRead | null;
+  /** The latest skip or manager action on the calling rep's turn. */
+  notice_event_id: string | null;
+};
+export type UpCreate = {
+  /** Generated by the client. A retry with the same id returns the same up. */
+  id: string;
+  store_id: string;
+  visit_type: VisitType;
+  note?: string | null;
+  customer_label?: string | null;
+  original_up_id?: string | null;
+  requested_rep_id?: string | null;
+};
+export type AnswerRead = {
+  question_id: string;
+  value: string;
+};
+export type UpDetailRead = {
+  id: string;
+  store_id: string;
+  visit_type: VisitType;
+  state: UpState;
+  logged_by: string;
+  customer_label: string | null;
+  note: string | null;
+  rep_note: string | null;
+  original_up_id: string | null;
+  assigned_rep_id: string | null;
+  requested_rep_id: string | null;
+  reserved_rep_id: string | null;
+  skipped_rep_ids: string[];
+  consumed_turn: boolean;
+  business_date: string;
+  created_at: string;
+  assigned_at: string | null;
+  accept_deadline_at: string | null;
+  accepted_at: string | null;
+  finished_at: string | null;
+  /** Empty until the visit has finished. */
+  question_snapshot: QuestionSnapshot[];
+  is_sold: boolean | null;
+  assigned_rep_name: string | null;
+  answers: AnswerRead[];
+};
+export type UpDetailReadRead = {
+  id: string;
+  store_id: string;
+  visit_type: VisitType;
+  state: UpState;
+  logged_by: string;
+  customer_label: string | null;
+  note: string | null;
+  rep_note: string | null;
+  original_up_id: string | null;
+  assigned_rep_id: string | null;
+  requested_rep_id: string | null;
+  reserved_rep_id: string | null;
+  skipped_rep_ids: string[];
+  consumed_turn: boolean;
+  business_date: string;
+  created_at: string;
+  assigned_at: string | null;
+  accept_deadline_at: string | null;
+  accepted_at: string | null;
+  finished_at: string | null;
+  /** Empty until the visit has finished. */
+  question_snapshot: QuestionSnapshot[];
+  is_sold: boolean | null;
+  assigned_rep_name: string | null;
+  answers: AnswerRead[];
+  /** True while the up waits after a skip. */
+  needs_manager: boolean;
+};
+export type UpPage = {
+  items: UpDetailRead[];
+  /** Pass as `cursor` to get the next page. Null on the last page. */
+  next_cursor: string | null;
+};
+export type UpPageRead = {
+  items: UpDetailReadRead[];
+  /** Pass as `cursor` to get the next page. Null on the last page. */
+  next_cursor: string | null;
+};
+export type UpUpdate = {
+  customer_label?: string | null;
+  rep_note?: string | null;
+};
+export type UpStepRequest = {
+  /** The rep for whom a manager acts. 409 if the up has moved on. */
+  rep_id?: string | null;
+};
+export type UpCancelRequest = {
+  reason: string;
+};
+export type UpReassignRequest = {
+  rep_id: string;
+  reason: string;
+};
+export type Answer = {
+  question_id: string;
+  /** "yes", "no", one of the options, or a decimal number. */
+  value: string;
+};
+export type OutcomeCreate = {
+  answers: Answer[];
+};
+export type OutcomeCorrection = {
+  answers: Answer[];
+  reason: string;
+};
+export type RepResultsRead = {
+  rep_id: string;
+  display_name: string;
+  day: ResultCounts;
+  week: ResultCounts;
+  month: ResultCounts;
+};
+export type RepResultsReadRead = {
+  rep_id: string;
+  display_name: string;
+  day: ResultCountsRead;
+  week: ResultCountsRead;
+  month: ResultCountsRead;
+};
+export type RepStatusRead = {
+  user_id: string;
+  store_id: string;
+  state: RepState;
+  queue_position: number | null;
+};
+export type QueueRequest = {
+  store_id: string;
+  /** The rep for whom a manager acts. */
+  rep_id?: string | null;
+};
+export type QueueRemoveRequest = {
+  store_id: string;
+  rep_id: string;
+  reason: string;
+};
+export type QueueOrderUpdate = {
+  store_id: string;
+  /** The complete new order. */
+  rep_ids: string[];
+  reason: string;
+};
+export type EventKind =
+  | 'check_in'
+  | 'check_out'
+  | 'break'
+  | 'reorder'
+  | 'remove'
+  | 'midnight_reset'
+  | 'arrive'
+  | 'assign'
+  | 'skip'
+  | 'accept'
+  | 'edit_details'
+  | 'finish'
+  | 'defer_outcome'
+  | 'outcome'
+  | 'correct_outcome'
+  | 'offer_again'
+  | 'send_to_rotation'
+  | 'reassign'
+  | 'cancel'
+  | 'unserved';
+export type QueueEventRead = {
+  id: string;
+  store_id: string;
+  kind: EventKind;
+  at: string;
+  business_date: string;
+  /** Null when the server acted; for a skip, that means a timeout. */
+  actor_id: string | null;
+  actor_name: string | null;
+  rep_id: string | null;
+  rep_name: string | null;
+  reason: string | null;
+  position_before: number | null;
+  position_after: number | null;
+  /** The caller's own position, when the order changed. */
+  viewer_position_before: number | null;
+  viewer_position_after: number | null;
+  up_id: string | null;
+  visit_type: VisitType | null;
+  customer_label: string | null;
+  is_sold: boolean | null;
+};
+export type QueueEventPage = {
+  items: QueueEventRead[];
+  /** Pass as `cursor` to get the next page. Null on the last page. */
+  next_cursor: string | null;
+};
+export type Role = 'rep' | 'store_manager' | 'regional' | 'corporate' | 'display';
+export type UserRead = {
+  id: string;
+  org_id: string;
+  auth_subject: string;
+  display_name: string;
+  email: string | null;
+  role: Role;
+  store_ids: string[];
+  region_ids: string[];
+  disabled: boolean;
+  must_change_password: boolean;
+};
+export type SessionRead = {
+  access_token: string;
+  refresh_token: string;
+  user: UserRead;
+};
+export type LoginRequest = {
+  auth_subject: string;
+  password: string;
+};
+export type PasswordChangeRequest = {
+  current_password: string;
+  new_password: string;
+};
+export type RefreshTokenRequest = {
+  refresh_token: string;
+};
+export type PushTokenUpdate = {
+  /** Null unregisters the device. */
+  token: string | null;
+};
+export type StoreRead = {
+  id: string;
+  name: string;
+  timezone: string;
+  region_id: string | null;
+  region_name: string | null;
+  active: boolean;
+};
+export const {
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
+  useGetBoardQuery,
+  useLazyGetBoardQuery,
+  useCreateUpMutation,
+  useListUpsQuery,
+  useLazyListUpsQuery,
+  useUpdateUpMutation,
+  useGetUpQuery,
+  useLazyGetUpQuery,
+  useAcceptUpMutation,
+  useFinishUpMutation,
+  useDeferOutcomeMutation,
+  useCancelUpMutation,
+  useReassignUpMutation,
+  useOfferUpAgainMutation,
+  useSendUpToRotationMutation,
+  useMarkUpUnservedMutation,
+  useSubmitOutcomeMutation,
+  useCorrectOutcomeMutation,
+  useGetRepResultsQuery,
+  useLazyGetRepResultsQuery,
+  useCheckInMutation,
+  useCheckOutMutation,
+  useTakeBreakMutation,
+  useRemoveRepMutation,
+  useReorderQueueMutation,
+  useListQueueEventsQuery,
+  useLazyListQueueEventsQuery,
+  useSignInMutation,
+  useChangePasswordMutation,
+  useRefreshSessionMutation,
+  useSignOutMutation,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
+  useUpdatePushTokenMutation,
+  useListStoresQuery,
+  useLazyListStoresQuery,
+} = injectedRtkApi;
