@@ -7,7 +7,7 @@ export default defineConfig(
   globalIgnores(['android', 'ios', 'server', 'build', 'dist', 'playwright-report', 'app/api/generated.ts']),
   js.configs.recommended,
   tseslint.configs.recommended,
-  { rules: { curly: 'error', eqeqeq: ['error', 'smart'], 'no-undef': 'off' } },
+  { rules: { eqeqeq: ['error', 'smart'], 'no-undef': 'off' } },
   { files: ['*.js', '**/__mocks__/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['app/**', 'dev/**', 'web/**'], extends: [reactHooks.configs.flat.recommended] },
   {

@@ -13,3 +13,9 @@ jest.mock('react-native-sound', () => {
   const Sound = jest.fn(() => ({ play: jest.fn(), release: jest.fn(), setNumberOfLoops: jest.fn() }));
   return Object.assign(Sound, { MAIN_BUNDLE: '/bundle', setCategory: jest.fn() });
 });
+
+// react-native-notifier mounts its hidden default banner, whose deprecated SafeAreaView would warn in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('SafeAreaView has been deprecated')) printWarning(message, ...details);
+};

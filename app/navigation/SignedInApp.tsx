@@ -1,0 +1,86 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useGetCurrentUserQuery, useListStoresQuery } from '@/api/generated';
+import { ToastHost } from '@/components/Toast/ToastHost';
+import type { Theme } from '@/config/colors';
+import { useTheme } from '@/config/theme';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useLayout } from '@/hooks/useLayout';
+
+import { navigationRef } from './navigationRef';
+import { createLinking, getRoleRoutes } from './routes';
+import { Sidebar } from './Sidebar';
+import { TabNavigator } from './TabNavigator';
+import type { StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+function createNavigationTheme({ isDark, colors, tones }: Theme) {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const { background, border, text } = colors;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: tones.primary.foreground, card: background, background, border, text },
+  };
+}
+
+export function SignedInApp(): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { isWide } = useLayout();
+  const { role } = useCurrentUser();
+  const routes = useMemo(() => getRoleRoutes(role), [role]);
+  const linking = useMemo(() => createLinking(routes), [routes]);
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const hasTabs = routes.tabs.length > 0;
+
+  // These subscriptions keep the stored user and store list current.
+  useGetCurrentUserQuery();
+  useListStoresQuery();
+
+  return (
+    <GestureHandlerRootView>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={navigationTheme}
+        linking={linking}
+        documentTitle={{
+          formatter: (options) =>
+            options?.title ? t('navigation.pageTitle', { title: options.title }) : t('common.appName'),
+        }}
+      >
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          // The sidebar is outside the stack, so that it stays beside pushed screens.
+          layout={({ children, state }) => (
+            <View style={styles.row}>
+              {isWide && hasTabs && <Sidebar tabs={routes.tabs} stackState={state} />}
+              <View role="main" style={styles.fill}>
+                {children}
+              </View>
+              {routes.overlays.map((Overlay, index) => (
+                <Overlay key={index} />
+              ))}
+            </View>
+          )}
+        >
+          {hasTabs && <Stack.Screen name="Tabs">{() => <TabNavigator tabs={routes.tabs} />}</Stack.Screen>}
+          {routes.screens.map(({ name, component, titleKey }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title: t(titleKey) }} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+});

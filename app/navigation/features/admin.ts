@@ -1,0 +1,22 @@
+import { MANAGER_ROLES, OPERATOR_ROLES, type FeatureRoutes } from '../routeDefinition';
+
+export type AdminTabParams = { Manage: undefined };
+
+export type AdminStackParams = {
+  Rules: undefined;
+  OutcomeQuestions: undefined;
+  UsersAndStores: { section?: 'users' | 'stores' | 'regions' } | undefined;
+  RosterImport: undefined;
+};
+
+export const adminRoutes: FeatureRoutes<AdminTabParams, AdminStackParams> = {
+  tabs: {
+    Manage: { path: 'manage', titleKey: 'navigation.manage', icon: 'cog', roles: MANAGER_ROLES },
+  },
+  screens: {
+    Rules: { path: 'manage/rules', titleKey: 'navigation.rules', roles: MANAGER_ROLES },
+    OutcomeQuestions: { path: 'manage/questions', titleKey: 'navigation.outcomeQuestions', roles: MANAGER_ROLES },
+    UsersAndStores: { path: 'manage/users', titleKey: 'navigation.usersAndStores', roles: OPERATOR_ROLES },
+    RosterImport: { path: 'manage/users/import', titleKey: 'navigation.rosterImport', roles: OPERATOR_ROLES },
+  },
+};

@@ -1,0 +1,32 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+
+import type { Role } from '@/api/generated';
+import type { IconName } from '@/config/icons';
+
+export interface RouteDefinition {
+  /** The URL under /app/. Params that it does not name go into the query string. */
+  path: string;
+  /** The tab's label and the browser's page title. */
+  titleKey: ParseKeys;
+  roles: readonly Role[];
+  /** Takes `StackScreenProps` or `TabScreenProps`. */
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- React Navigation's own type for a screen component
+  component?: ComponentType<any>;
+}
+
+export interface TabDefinition extends RouteDefinition {
+  icon: IconName;
+}
+
+export interface FeatureRoutes<TabParams, StackParams> {
+  tabs: Record<keyof TabParams, TabDefinition>;
+  screens: Record<keyof StackParams, RouteDefinition>;
+  /** Mounted over every screen while a user with one of `roles` is signed in. */
+  overlay?: { roles: readonly Role[]; component: ComponentType };
+}
+
+export const MANAGER_ROLES: readonly Role[] = ['store_manager', 'regional', 'corporate'];
+
+/** Regional managers read the floor but do not operate it. */
+export const OPERATOR_ROLES: readonly Role[] = ['store_manager', 'corporate'];

@@ -1,0 +1,55 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { Role } from '@/api/generated';
+
+import { accountRoutes } from './features/account';
+import { adminRoutes } from './features/admin';
+import { floorRoutes } from './features/floor';
+import { repRoutes } from './features/rep';
+import { reportsRoutes } from './features/reports';
+import type { RouteDefinition, TabDefinition } from './routeDefinition';
+import type { StackParams, TabParams } from './types';
+
+/** In tab order. */
+const FEATURES = [repRoutes, floorRoutes, reportsRoutes, adminRoutes, accountRoutes];
+
+type NamedRoute<Name, Definition> = Required<Definition> & { name: Name };
+
+export type TabRoute = NamedRoute<keyof TabParams, TabDefinition>;
+
+function listRoutes<Name, Definition extends RouteDefinition>(groups: Record<string, Definition>[], role: Role) {
+  return groups
+    .flatMap((group) => Object.entries(group))
+    .filter(([, definition]) => definition.component && definition.roles.includes(role))
+    .map(([name, definition]) => ({ ...definition, name }) as NamedRoute<Name, Definition>);
+}
+
+/** Returns what `role` may open. The first tab is its start screen, or the first screen for a role without tabs. */
+export function getRoleRoutes(role: Role) {
+  const tabGroups = FEATURES.map((feature) => feature.tabs);
+  const screenGroups = FEATURES.map((feature) => feature.screens);
+  return {
+    tabs: listRoutes<keyof TabParams, TabDefinition>(tabGroups, role),
+    screens: listRoutes<keyof StackParams, RouteDefinition>(screenGroups, role),
+    overlays: FEATURES.flatMap(({ overlay }) => (overlay?.roles.includes(role) ? [overlay.component] : [])),
+  };
+}
+
+export type RoleRoutes = ReturnType<typeof getRoleRoutes>;
+
+function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
+  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+}
+
+/** A URL outside the role's routes matches nothing and opens the start screen. */
+export function createLinking({ tabs, screens }: RoleRoutes): LinkingOptions<StackParams> {
+  return {
+    prefixes: [],
+    config: {
+      path: 'app',
+      // Keeps a screen to go back to after a reload.
+      initialRouteName: tabs.length > 0 ? 'Tabs' : screens[0]?.name,
+      screens: { Tabs: { screens: getPathsByName(tabs) }, ...getPathsByName(screens) },
+    },
+  };
+}

@@ -1,0 +1,4 @@
+import { mountApp } from '../web/mountApp';
+import { devDependencies } from './devDependencies';
+
+mountApp(devDependencies);
