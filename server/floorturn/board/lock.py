@@ -8,8 +8,7 @@ from sqlalchemy import bindparam, select
 
 from floorturn.auth.access import can_access_store, require_store_access
 from floorturn.board.pushes import queue_board_pushes
-from floorturn.board.rotation.assignment import assign_unassigned_ups, expire_pending_ups
-from floorturn.board.rotation.closing import apply_midnight_reset
+from floorturn.board.rotation.changes import change_board
 from floorturn.board.state import BoardState
 from floorturn.context import UnitOfWork
 from floorturn.errors import NotFoundError
@@ -89,10 +88,8 @@ async def lock_board(
     if actor is not None and check_access:
         require_store_access(actor, store)
     board = await load_board(unit, store, actor.id if actor else None, up_id)
-    apply_midnight_reset(board)
-    expire_pending_ups(board)
-    yield board
-    assign_unassigned_ups(board)
+    with change_board(board):
+        yield board
     await save_board(unit, board)
 
 
