@@ -9,9 +9,12 @@ from floorturn.push.gateway import PushPayload
 
 VISIT_TYPE_LABELS = {VisitType.WALK_IN: "Walk-in", VisitType.BE_BACK: "Be-back", VisitType.APPOINTMENT: "Appointment"}
 
+# The events that can take a pending up from its rep without offering it to another.
+UNASSIGNING_EVENT_KINDS = (EventKind.SKIP, EventKind.REMOVE, EventKind.BREAK, EventKind.CHECK_OUT)
 
-def list_event_ups(board: BoardState, kind: EventKind) -> list[Up]:
-    up_ids = {event.up_id for event in board.events if event.kind == kind}
+
+def list_event_ups(board: BoardState, *kinds: EventKind) -> list[Up]:
+    up_ids = {event.up_id for event in board.events if event.kind in kinds}
     return [up for up in board.ups.values() if up.id in up_ids]
 
 
@@ -23,7 +26,8 @@ async def queue_board_pushes(unit: UnitOfWork, board: BoardState) -> None:
             payload = PushPayload("up_assigned", store.id, up.id, "You're up!", body)
             unit.pending_pushes.append((up.assigned_rep_id, payload))
 
-    alert_ups = [up for up in list_event_ups(board, EventKind.SKIP) if is_manager_needed(up.state, up.skipped_rep_ids)]
+    unassigned_ups = list_event_ups(board, *UNASSIGNING_EVENT_KINDS)
+    alert_ups = [up for up in unassigned_ups if is_manager_needed(up.state, up.skipped_rep_ids)]
     if not alert_ups:
         return
     managers_query = select(User.id).where(
