@@ -3,8 +3,7 @@
 from dataclasses import replace
 from datetime import time, timedelta
 
-from floorturn.board.rotation.assignment import unassign_up
-from floorturn.board.rotation.overrides import mark_up_unserved, restore_turn
+from floorturn.board.rotation.overrides import close_up_as_unserved
 from floorturn.board.rotation.queue import remove_rep
 from floorturn.board.state import BoardState
 from floorturn.clock import to_instant, to_local_date
@@ -13,9 +12,7 @@ from floorturn.models import EventKind, UpState
 
 def close_floor(board: BoardState, kind: EventKind, reason: str | None = None) -> None:
     for up in board.list_ups(UpState.UNASSIGNED, UpState.PENDING):
-        restore_turn(board, up)
-        unassign_up(up)
-        mark_up_unserved(board, up)
+        close_up_as_unserved(board, up)
     # From the end of the queue, so that no event moves another rep.
     for rep in sorted(board.reps.values(), key=lambda rep: rep.queue_position or 0, reverse=True):
         remove_rep(board, rep, reason, kind)

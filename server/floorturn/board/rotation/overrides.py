@@ -37,8 +37,8 @@ def reassign_up(board: BoardState, up: Up, rep: RepStatus, reason: str) -> None:
         raise ConflictError("up_closed", "This visit has ended, so it can't be reassigned.")
     if not board.is_eligible(rep):
         raise ConflictError("rep_not_eligible", "That rep can't take a customer right now.")
-    previous_rep_id = up.assigned_rep_id
-    with board.record_event(EventKind.REASSIGN, previous_rep_id or up.reserved_rep_id, up, reason):
+    previous_rep_id = up.assigned_rep_id or up.reserved_rep_id
+    with board.record_event(EventKind.REASSIGN, previous_rep_id, up, reason):
         restore_turn(board, up)
         unassign_up(up)
         up.skipped_rep_ids = [rep_id for rep_id in up.skipped_rep_ids if rep_id != rep.user_id]
@@ -47,7 +47,7 @@ def reassign_up(board: BoardState, up: Up, rep: RepStatus, reason: str) -> None:
             reserve_appointment(board, up, rep.user_id)
         else:
             clear_reservation(up)
-            if previous_rep_id is not None:
+            if previous_rep_id is not None and previous_rep_id != rep.user_id:
                 up.excluded_rep_ids = [*up.excluded_rep_ids, previous_rep_id]
     offer_up(board, up, rep, is_automatic=False)
 
@@ -70,5 +70,12 @@ def mark_up_unserved(board: BoardState, up: Up) -> None:
     if up.state == UpState.UNSERVED:
         return
     require_waiting_up(up)
-    with board.record_event(EventKind.UNSERVED, up.reserved_rep_id, up):
+    close_up_as_unserved(board, up)
+
+
+def close_up_as_unserved(board: BoardState, up: Up) -> None:
+    """For an unassigned or pending up."""
+    with board.record_event(EventKind.UNSERVED, up.assigned_rep_id or up.reserved_rep_id, up):
+        restore_turn(board, up)
+        unassign_up(up)
         up.state = UpState.UNSERVED
