@@ -6,6 +6,7 @@ import { runnerImport, type Plugin } from 'vite';
 const STYLESHEET_ID = 'virtual:fonts.css';
 const RESOLVED_STYLESHEET_ID = `\0${STYLESHEET_ID}`;
 const TEXT_FONT_NAMES = ['Raleway-Bold', 'Roboto-Regular', 'Roboto-Medium', 'Roboto-Bold'];
+const SUBSET_OPTIONS = { targetFormat: 'woff2', noHinting: true, keepFeatures: ['kern', 'lnum', 'tnum'] } as const;
 
 const require = createRequire(import.meta.url);
 const ICON_LIST_PATH = require.resolve('../app/config/icons.ts');
@@ -25,7 +26,7 @@ async function readGlyphMap(): Promise<Record<string, number>> {
 }
 
 async function createFontFace(fontFamily: string, path: string | URL, characters: string): Promise<string> {
-  const font = await subsetFont(await readFile(path), characters, { targetFormat: 'woff2' });
+  const font = await subsetFont(await readFile(path), characters, SUBSET_OPTIONS);
   return `@font-face { font-family: '${fontFamily}'; src: url(data:font/woff2;base64,${font.toString('base64')}); }`;
 }
 
