@@ -10,6 +10,7 @@ from floorturn.outcomes.router import router as outcomes_router
 from floorturn.push.router import router as push_router
 from floorturn.reports.router import router as reports_router
 from floorturn.stores.router import router as stores_router
+from floorturn.stores.settings_router import router as settings_router
 from floorturn.users.router import router as users_router
 
 ROUTERS = [
@@ -22,6 +23,7 @@ ROUTERS = [
     auth_router,
     push_router,
     stores_router,
+    settings_router,
     users_router,
     reports_router,
 ]
