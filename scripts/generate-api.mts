@@ -35,6 +35,7 @@ const client = await generateEndpoints({
   tag: true,
   encodePathParams: true,
   useUnknown: true,
+  mergeReadWriteOnly: true,
 });
 const header = '// Generated from server/openapi.json by `npm run generate:api`. Do not edit.\n';
 updateFile(

@@ -4,7 +4,7 @@ import { setServerTime } from '@/utils/serverClock';
 
 import { isTimeout, isUnreachable, SERVER_TIME_HEADER } from './errors';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 const HEALTH_PATH = '/health';
 
 interface HttpClientOptions {

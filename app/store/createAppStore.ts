@@ -1,4 +1,4 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
 import { PERSIST, REHYDRATE } from 'redux-persist';
 
@@ -9,8 +9,9 @@ import { createHttpClient } from '@/api/httpClient';
 import { resetLocation } from '@/device/location';
 
 import { selectSession, sessionEnded, sessionReceived } from './authSlice';
+import { boardsSlice } from './boardsSlice';
 import { connectionChanged, selectIsOffline } from './connectionSlice';
-import { createPersistedReducer } from './rootReducer';
+import { createPersistedReducer, type RootState } from './rootReducer';
 
 export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
   const httpClient = createHttpClient({ apiUrl, adapter, onReachabilityChange: reportReachability });
@@ -33,7 +34,7 @@ export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
         thunk: { extraArgument: apiContext },
         // Immer freezes the state already. The API cache holds parsed JSON, which is slow to traverse on each action.
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoredPaths: [api.reducerPath] },
+        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoredPaths: [api.reducerPath, boardsSlice.name] },
       })
         .prepend(listeners.middleware)
         .concat(api.middleware),
@@ -57,3 +58,4 @@ export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
 
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result> = ThunkAction<Result, RootState, ApiContext, UnknownAction>;

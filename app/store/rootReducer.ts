@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 
 import { api } from '@/api/generated';
 
 import { authSlice } from './authSlice';
+import { boardsSlice } from './boardsSlice';
 import { connectionSlice } from './connectionSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { selectedStoreSlice } from './selectedStoreSlice';
@@ -12,21 +13,22 @@ import { selectedStoreSlice } from './selectedStoreSlice';
 /** A persisted slice that holds server data must reset on `sessionEnded`. */
 const PERSISTED_SLICES = [authSlice, preferencesSlice, selectedStoreSlice] as const;
 
-const rootReducer = combineSlices(api, connectionSlice, ...PERSISTED_SLICES);
+function persist<State>(key: string, reducer: Reducer<State>, whitelist?: string[]) {
+  // When a persisted slice changes shape, increment `version` and add a `migrate` step.
+  // With a timeout, a slow storage read starts from the empty state and overwrites the stored one.
+  return persistReducer({ key, whitelist, version: 1, storage: AsyncStorage, timeout: 0 }, reducer);
+}
 
-export type RootState = ReturnType<typeof rootReducer>;
+function createRootReducer() {
+  // A write replaces a whole storage key, so a slice that changes with every poll has its own.
+  return combineSlices(api, connectionSlice, ...PERSISTED_SLICES, {
+    [boardsSlice.name]: persist('floorturn-boards', boardsSlice.reducer),
+  });
+}
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
 export function createPersistedReducer() {
-  return persistReducer<RootState>(
-    {
-      key: 'floorturn',
-      // When a persisted slice changes shape, increment `version` and add a `migrate` step.
-      version: 1,
-      storage: AsyncStorage,
-      whitelist: PERSISTED_SLICES.map((slice) => slice.name),
-      // With a timeout, a slow storage read starts from the empty state and overwrites the stored one.
-      timeout: 0,
-    },
-    rootReducer,
-  );
+  const whitelist = PERSISTED_SLICES.map((slice) => slice.name);
+  return persist<RootState>('floorturn', createRootReducer(), whitelist);
 }

@@ -8,6 +8,7 @@ import type { AppDependencies } from '@/hooks/useAppDependencies';
 import { navigationRef } from '@/navigation/navigationRef';
 import type { StackParams } from '@/navigation/types';
 
+import { installFakeWebSocket } from './fakeWebSocket';
 import { buildSession, buildStore, buildUser } from './sessionFactories';
 
 export { createRefusal, FakeReply, TIMEOUT, UNREACHABLE } from '../../dev/fakeApi';
@@ -68,6 +69,7 @@ export async function renderApp({ user = buildUser(), responses, route, dependen
     await mountApp();
   }
 
+  installFakeWebSocket();
   await AsyncStorage.clear();
   if (user) {
     await storeSession(user);
