@@ -15,6 +15,8 @@ const PROCESSES = [
     name: 'web',
     address: `http://127.0.0.1:${WEB_PORT}/app/`,
     command: `vite dev dev --config vite.config.mts --port ${WEB_PORT} --logLevel warn`,
+    // The font plugin imports TypeScript from app/, which only the bundling config loader supports.
+    env: { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' },
   },
   {
     name: 'api',
