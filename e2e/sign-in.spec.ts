@@ -51,3 +51,15 @@ test('signing out in one browser tab signs out the others', async ({ organizatio
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   await expect(page).toHaveURL('/app/');
 });
+
+test('a disabled user is returned to Sign-in at the next request', async ({ organization, openApp }) => {
+  const { reps } = await organization.createFloor(['Maya Chen']);
+  const page = await openApp(reps[0], { path: 'account' });
+  await expect(page.getByText('Maya Chen')).toBeVisible();
+
+  await organization.admin.callApi(`PATCH /users/${reps[0].id}`, { disabled: true });
+  await page.reload();
+
+  await expect(page.getByRole('alert')).toHaveText('You were signed out. Sign in again to continue.');
+  await expect(page.getByText('Maya Chen')).toHaveCount(0);
+});

@@ -13,6 +13,7 @@ body {
   height: 100dvh;
 }
 
-:focus-visible {
+/* No specificity, so that a text field can replace the ring with its own border. */
+:where(:focus-visible) {
   outline: 2px solid light-dark(#1d4ed8, #8ab4ff);
 }

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useGetCurrentUserQuery, useListStoresQuery } from '@/api/generated';
 import { ToastHost } from '@/components/Toast/ToastHost';
@@ -61,7 +62,11 @@ export function SignedInApp(): ReactElement {
             <View style={styles.row}>
               {isWide && hasTabs && <Sidebar tabs={routes.tabs} stackState={state} />}
               <View role="main" style={styles.fill}>
-                {children}
+                {routes.banners.map((Banner, index) => (
+                  <Banner key={index} />
+                ))}
+                {/* Measures the insets that remain below the banners and beside the sidebar. */}
+                <SafeAreaProvider>{children}</SafeAreaProvider>
               </View>
               {routes.overlays.map((Overlay, index) => (
                 <Overlay key={index} />

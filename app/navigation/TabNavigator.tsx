@@ -28,7 +28,8 @@ export function TabNavigator({ tabs }: { tabs: TabRoute[] }): ReactElement {
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { ...typography.label, fontWeight: 'normal' },
+        // At 12 points, "Log customer" does not fit a 320-wide phone.
+        tabBarLabelStyle: { ...typography.label, fontSize: 11, fontWeight: 'normal' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

@@ -19,11 +19,18 @@ export interface TabDefinition extends RouteDefinition {
   icon: IconName;
 }
 
+interface SlotDefinition {
+  roles: readonly Role[];
+  component: ComponentType;
+}
+
 export interface FeatureRoutes<TabParams, StackParams> {
   tabs: Record<keyof TabParams, TabDefinition>;
   screens: Record<keyof StackParams, RouteDefinition>;
-  /** Mounted over every screen while a user with one of `roles` is signed in. */
-  overlay?: { roles: readonly Role[]; component: ComponentType };
+  /** Mounted over every screen. */
+  overlay?: SlotDefinition;
+  /** Mounted above every screen, which it pushes down. When visible, it applies the top safe-area inset itself. */
+  banner?: SlotDefinition;
 }
 
 export const MANAGER_ROLES: readonly Role[] = ['store_manager', 'regional', 'corporate'];

@@ -24,6 +24,10 @@ function listRoutes<Name, Definition extends RouteDefinition>(groups: Record<str
     .map(([name, definition]) => ({ ...definition, name }) as NamedRoute<Name, Definition>);
 }
 
+function listSlotComponents(slotName: 'overlay' | 'banner', role: Role) {
+  return FEATURES.flatMap(({ [slotName]: slot }) => (slot?.roles.includes(role) ? [slot.component] : []));
+}
+
 /** Returns what `role` may open. The first tab is its start screen, or the first screen for a role without tabs. */
 export function getRoleRoutes(role: Role) {
   const tabGroups = FEATURES.map((feature) => feature.tabs);
@@ -31,7 +35,8 @@ export function getRoleRoutes(role: Role) {
   return {
     tabs: listRoutes<keyof TabParams, TabDefinition>(tabGroups, role),
     screens: listRoutes<keyof StackParams, RouteDefinition>(screenGroups, role),
-    overlays: FEATURES.flatMap(({ overlay }) => (overlay?.roles.includes(role) ? [overlay.component] : [])),
+    overlays: listSlotComponents('overlay', role),
+    banners: listSlotComponents('banner', role),
   };
 }
 
