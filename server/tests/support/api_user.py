@@ -30,3 +30,7 @@ def read_json(response):
     """Returns the body of a response that must have succeeded."""
     assert response.is_success, f"status_code={response.status_code}, body={response.text}"
     return response.json()
+
+
+def read_error(response):
+    return response.status_code, response.json().get("code")
