@@ -23,6 +23,7 @@ class Subscription:
     # An Event merges a burst of changes into one message, so a slow client builds up no backlog.
     board_changed: asyncio.Event = field(default_factory=asyncio.Event)
     access_changed: asyncio.Event = field(default_factory=asyncio.Event)
+    listener_reconnected: asyncio.Event = field(default_factory=asyncio.Event)
 
 
 class BoardListener:
@@ -61,6 +62,7 @@ class BoardListener:
             for group in self.subscriptions.values():
                 for subscription in group:
                     subscription.board_changed.set()
+                    subscription.listener_reconnected.set()
             async for notification in connection.notifies():
                 for subscription in self.subscriptions.get(notification.payload, ()):
                     is_board_change = notification.channel == Channel.BOARD_CHANGED

@@ -14,11 +14,12 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from floorturn.auth.schemas import Token
-from floorturn.auth.tokens import decode_access_token
+from floorturn.auth.tokens import AccessClaims, decode_access_token
 from floorturn.board.listener import BoardListener, Subscription
 from floorturn.board.viewer import get_board_viewer
-from floorturn.context import get_app_context
+from floorturn.context import AppContext, get_app_context
 from floorturn.errors import ApiError, UnauthenticatedError
+from floorturn.models import User
 from floorturn.schema_types import RequestSchema
 
 router = APIRouter()
@@ -40,6 +41,23 @@ async def send_board_changes(websocket: WebSocket, subscription: Subscription) -
             subscription.board_changed.clear()
 
 
+async def authorize_viewer(context: AppContext, claims: AccessClaims, store_id: UUID) -> User:
+    # A session held for the socket's lifetime would exhaust the pool.
+    async with context.session_factory() as session:
+        viewer, _ = await get_board_viewer(session, claims, store_id)
+    return viewer
+
+
+async def reauthorize_on_reconnect(
+    context: AppContext, claims: AccessClaims, store_id: UUID, subscription: Subscription
+) -> None:
+    """An access change that commits while the listener has no connection is never notified."""
+    while True:
+        await subscription.listener_reconnected.wait()
+        subscription.listener_reconnected.clear()
+        await authorize_viewer(context, claims, store_id)
+
+
 async def serve_subscription(websocket: WebSocket) -> None:
     context = get_app_context(websocket)
     first_message = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_S)
@@ -47,16 +65,15 @@ async def serve_subscription(websocket: WebSocket) -> None:
         return
     message = SubscribeMessage.model_validate_json(first_message.get("text") or "")
     claims = decode_access_token(context, message.access_token)
-    # A session held for the socket's lifetime would exhaust the pool.
-    async with context.session_factory() as session:
-        viewer, store = await get_board_viewer(session, claims, message.store_id)
+    viewer = await authorize_viewer(context, claims, message.store_id)
 
     listener: BoardListener = websocket.app.state.board_listener
-    with listener.subscribe(store.id, viewer.id) as subscription:
+    with listener.subscribe(message.store_id, viewer.id) as subscription:
         # The client sends nothing more, so `receive` returns when it disconnects.
         tasks = [
             asyncio.create_task(websocket.receive()),
             asyncio.create_task(send_board_changes(websocket, subscription)),
+            asyncio.create_task(reauthorize_on_reconnect(context, claims, message.store_id, subscription)),
             access_task := asyncio.create_task(subscription.access_changed.wait()),
         ]
         try:
@@ -65,6 +82,8 @@ async def serve_subscription(websocket: WebSocket) -> None:
         finally:
             for task in tasks:
                 task.cancel()
+    for task in done:
+        task.result()  # Raises the task's exception, which decides the close code.
     if not done or access_task in done:
         raise UnauthenticatedError
 

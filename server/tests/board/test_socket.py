@@ -8,12 +8,13 @@ from contextlib import asynccontextmanager
 import pytest
 import uvicorn
 from httpx2 import AsyncClient
-from sqlalchemy import text
+from sqlalchemy import text, update
 from websockets import ConnectionClosed
 from websockets.asyncio.client import connect
 
 from floorturn.board import listener
 from floorturn.main import create_app
+from floorturn.models import User
 from tests.support.api_user import ApiUser, read_json
 
 TIMEOUT_S = 10
@@ -24,6 +25,10 @@ LISTEN_BACKENDS = "pg_stat_activity WHERE datname = current_database() AND query
 async def select_scalar(context, query):
     async with context.session_factory() as session:
         return await session.scalar(text(query))
+
+
+async def terminate_listen_connections(context):
+    await select_scalar(context, f"SELECT count(pg_terminate_backend(pid)) FROM {LISTEN_BACKENDS}")
 
 
 @pytest.fixture
@@ -136,9 +141,24 @@ async def test_token_expiry_closes_with_4401(server_address, floor, clock):
 async def test_signals_resume_after_the_listen_connection_is_lost(server_address, floor, context, monkeypatch):
     monkeypatch.setattr(listener, "RECONNECT_DELAY_S", 0)
     async with subscribe_rep(server_address, floor) as websocket:
-        await select_scalar(context, f"SELECT count(pg_terminate_backend(pid)) FROM {LISTEN_BACKENDS}")
+        await terminate_listen_connections(context)
         reconnect_signal = await websocket.recv()
 
         await floor.log_customer()
 
         assert [json.loads(reconnect_signal), json.loads(await websocket.recv())] == [CHANGE_SIGNAL] * 2
+
+
+async def test_user_disabled_while_the_listen_connection_was_lost_is_closed(
+    server_address, floor, context, monkeypatch
+):
+    monkeypatch.setattr(listener, "RECONNECT_DELAY_S", 0)
+    async with subscribe_rep(server_address, floor) as websocket:
+        # A direct update publishes no notification, like a change that commits while nothing listens.
+        async with context.session_factory.begin() as session:
+            await session.execute(update(User).where(User.id == floor.reps["A"].user.id).values(disabled=True))
+
+        await terminate_listen_connections(context)
+        await websocket.wait_closed()
+
+        assert websocket.close_code == 4401
