@@ -11,6 +11,7 @@ from floorturn.push.router import router as push_router
 from floorturn.reports.router import router as reports_router
 from floorturn.stores.router import router as stores_router
 from floorturn.stores.settings_router import router as settings_router
+from floorturn.users.roster.router import router as roster_router
 from floorturn.users.router import router as users_router
 
 ROUTERS = [
@@ -25,5 +26,6 @@ ROUTERS = [
     stores_router,
     settings_router,
     users_router,
+    roster_router,
     reports_router,
 ]

@@ -10,7 +10,7 @@ from dev.settings import DevSettings
 from floorturn.auth.passwords import LOW_COST, PasswordHasher
 from floorturn.database import apply_migrations
 from floorturn.main import create_app
-from floorturn.models import Base
+from floorturn.models import Base, Role
 from tests.support.clock import FakeClock
 from tests.support.factory import Factory
 
@@ -77,3 +77,9 @@ def factory(context, client):
 async def floor(factory):
     """A store in America/Chicago with default rules, a manager, and the reps A, B and C, who are all off."""
     return await factory.create_floor()
+
+
+@pytest.fixture
+async def admin(factory, floor):
+    """The corporate admin of `floor`'s organization."""
+    return await factory.create_user(floor.organization, Role.CORPORATE, "Admin")

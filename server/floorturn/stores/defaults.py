@@ -26,10 +26,18 @@ def build_default_questions(store_id: UUID) -> list[OutcomeQuestion]:
     ]
 
 
+def build_default_settings(store_id: UUID) -> list[BoardRules | OutcomeQuestion]:
+    return [BoardRules(store_id=store_id), *build_default_questions(store_id)]
+
+
+def build_store(org_id: UUID, name: str, timezone: str, now: datetime) -> Store:
+    return Store(org_id=org_id, name=name, timezone=timezone, business_date=to_local_date(now, timezone))
+
+
 def add_store_with_defaults(
     session: AsyncSession, *, org_id: UUID, region_id: UUID | None, name: str, timezone: str, now: datetime
 ) -> Store:
-    business_date = to_local_date(now, timezone)
-    store = Store(org_id=org_id, region_id=region_id, name=name, timezone=timezone, business_date=business_date)
-    session.add_all([store, BoardRules(store_id=store.id), *build_default_questions(store.id)])
+    store = build_store(org_id, name, timezone, now)
+    store.region_id = region_id
+    session.add_all([store, *build_default_settings(store.id)])
     return store

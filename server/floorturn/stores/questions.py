@@ -122,9 +122,8 @@ async def replace_questions(session: AsyncSession, store_id: UUID, source_questi
         question.active = False
         question.counts_as_sold_value = None
     for sort, source in enumerate(source_questions):
-        question = reusable_questions.pop((source.label, source.type), None) or OutcomeQuestion(
-            store_id=store_id, label=source.label, type=source.type, sort=sort
-        )
+        new_question = OutcomeQuestion(store_id=store_id, label=source.label, type=source.type, sort=sort)
+        question = reusable_questions.pop((source.label, source.type), new_question)
         question.options = list(source.options)
         question.required = source.required
         question.counts_as_sold_value = source.counts_as_sold_value

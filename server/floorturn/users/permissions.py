@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.auth.access import list_accessible_stores
@@ -24,7 +24,7 @@ def is_managed_by(manager: User) -> ColumnElement[bool]:
     if manager.role == Role.CORPORATE:
         return is_in_organization
     has_only_managed_stores = User.store_ids.contained_by(manager.store_ids) & (func.cardinality(User.store_ids) > 0)
-    return is_in_organization & User.role.in_(ROLES_MANAGED_BY_STORE_MANAGERS) & has_only_managed_stores
+    return and_(is_in_organization, User.role.in_(ROLES_MANAGED_BY_STORE_MANAGERS), has_only_managed_stores)
 
 
 def require_assignable_role(manager: User, role: Role) -> None:

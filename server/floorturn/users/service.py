@@ -80,14 +80,18 @@ def get_floor_store_ids(user: User) -> set[UUID]:
     return set(user.store_ids) if user.role == Role.REP and not user.disabled else set()
 
 
-async def add_reps_to_boards(unit: UnitOfWork, manager: User, new_users: list[User]) -> None:
-    rep_ids_by_store: dict[UUID, list[UUID]] = {}
-    for user in new_users:
-        for store_id in get_floor_store_ids(user):
-            rep_ids_by_store.setdefault(store_id, []).append(user.id)
-    for store_id, rep_ids in sorted(rep_ids_by_store.items()):
-        async with lock_board(unit, store_id, manager) as board:
-            await add_rep_statuses(unit.session, board, rep_ids)
+async def update_rep_boards(unit: UnitOfWork, manager: User, user: User, store_ids: set[UUID]) -> None:
+    """Makes the user's RepStatus in each of `store_ids` match the account, and increments the boards' versions."""
+    floor_store_ids = get_floor_store_ids(user)
+    reason = "Account disabled" if user.disabled else "No longer a rep at this store"
+    for store_id in sorted(store_ids):
+        # Access was checked before the edit, which may have changed the manager's own role.
+        async with lock_board(unit, store_id, manager, check_access=False) as board:
+            if store_id not in floor_store_ids:
+                await delete_rep_status(unit.session, board, user.id, reason)
+            elif user.id not in board.reps:
+                await add_rep_statuses(unit.session, board, [user.id])
+            board.has_settings_change = True
 
 
 async def create_user(unit: UnitOfWork, manager: User, request: UserCreate) -> UserCredentialsRead:
@@ -98,7 +102,7 @@ async def create_user(unit: UnitOfWork, manager: User, request: UserCreate) -> U
     await permissions.lock_organization(unit.session, manager.org_id)
     unit.session.add(user)
     await flush_users(unit.session)
-    await add_reps_to_boards(unit, manager, [user])
+    await update_rep_boards(unit, manager, user, get_floor_store_ids(user))
     return build_credentials_read(user, temporary_password)
 
 
@@ -116,20 +120,6 @@ async def require_active_admin(session: AsyncSession, org_id: UUID) -> None:
         select(exists().where(User.org_id == org_id, User.role == Role.CORPORATE, ~User.disabled))
     ):
         raise ConflictError("last_admin", "This is the only active corporate admin. Add another one first.")
-
-
-async def update_rep_boards(unit: UnitOfWork, manager: User, user: User, store_ids: set[UUID]) -> None:
-    """Makes the user's RepStatus in each of `store_ids` match the account, and increments the boards' versions."""
-    floor_store_ids = get_floor_store_ids(user)
-    reason = "Account disabled" if user.disabled else "No longer a rep at this store"
-    for store_id in sorted(store_ids):
-        # Access was checked before the edit, which may have changed the manager's own role.
-        async with lock_board(unit, store_id, manager, check_access=False) as board:
-            if store_id not in floor_store_ids:
-                await delete_rep_status(unit.session, board, user.id, reason)
-            elif user.id not in board.reps:
-                await add_rep_statuses(unit.session, board, [user.id])
-            board.has_settings_change = True
 
 
 async def update_user(unit: UnitOfWork, manager: User, user_id: UUID, request: UserUpdate) -> UserRead:

@@ -2,17 +2,11 @@ import asyncio
 
 import pytest
 
-from floorturn.models import Role
 from tests.support.api_user import read_json
 
 
 def build_body(floor, **fields):
     return {"auth_subject": "maya", "display_name": "Maya Chen", "role": "rep", "store_ids": [floor.store_id], **fields}
-
-
-@pytest.fixture
-async def admin(factory, floor):
-    return await factory.create_user(floor.organization, Role.CORPORATE)
 
 
 async def test_new_user_signs_in_with_the_temporary_password_and_must_change_it(floor, client):
