@@ -8,6 +8,7 @@ from floorturn.board.ups_router import router as ups_router
 from floorturn.health import router as health_router
 from floorturn.outcomes.router import router as outcomes_router
 from floorturn.push.router import router as push_router
+from floorturn.reports.delivery_router import router as report_delivery_router
 from floorturn.reports.router import router as reports_router
 from floorturn.stores.router import router as stores_router
 from floorturn.stores.settings_router import router as settings_router
@@ -28,4 +29,5 @@ ROUTERS = [
     users_router,
     roster_router,
     reports_router,
+    report_delivery_router,
 ]

@@ -4,11 +4,13 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from floorturn.board.jobs import expire_deadlines, reset_boards_at_midnight
 from floorturn.context import AppContext
+from floorturn.reports.jobs import queue_due_reports
 
 # Intervals, not cron triggers: a cron trigger skips or repeats a local time on DST days.
 JOB_INTERVALS_S = {
     expire_deadlines: 1,
     reset_boards_at_midnight: 60,
+    queue_due_reports: 60,
 }
 
 

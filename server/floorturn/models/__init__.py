@@ -5,11 +5,21 @@ from floorturn.models.organizations import BoardRules, Organization, Region, Sto
 from floorturn.models.outcomes import OutcomeAnswer, OutcomeQuestion, QuestionSnapshot, QuestionType
 from floorturn.models.queue_events import EventKind, QueueEvent
 from floorturn.models.rep_statuses import RepState, RepStatus
+from floorturn.models.reports import (
+    SCHEDULED_PERIODS,
+    ReportPeriod,
+    ReportRun,
+    ReportSection,
+    ReportSettingsColumns,
+    RunStatus,
+    ScopeType,
+)
 from floorturn.models.ups import OPEN_UP_STATES, Up, UpState, VisitType, has_up_state
 from floorturn.models.users import AuthSession, Role, User
 
 __all__ = [
     "OPEN_UP_STATES",
+    "SCHEDULED_PERIODS",
     "AuthSession",
     "Base",
     "BoardRules",
@@ -23,7 +33,13 @@ __all__ = [
     "Region",
     "RepState",
     "RepStatus",
+    "ReportPeriod",
+    "ReportRun",
+    "ReportSection",
+    "ReportSettingsColumns",
     "Role",
+    "RunStatus",
+    "ScopeType",
     "Store",
     "Up",
     "UpState",

@@ -1,0 +1,85 @@
+"""Requesting, listing and retrying report runs."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from floorturn.errors import ApiError, ConflictError, NotFoundError
+from floorturn.models import ReportRun, RunStatus, User
+from floorturn.reports.run_schemas import ReportRunCreate, ReportRunPage, ReportRunRead
+from floorturn.reports.scopes import Scope, can_access_scope, find_scope, get_accessible_scope
+from floorturn.reports.settings import list_recipients
+from floorturn.schema_types import PAGE_SIZE
+
+MAX_HOURLY_RUN_COUNT = 30
+
+
+class RunLimitError(ApiError):
+    status_code = 429
+
+    def __init__(self) -> None:
+        super().__init__("too_many_reports", f"You can e-mail {MAX_HOURLY_RUN_COUNT} reports an hour. Try again later.")
+
+
+def require_recipients(scope: Scope, requester: User | None) -> list[str]:
+    if recipients := list_recipients(scope, requester):
+        return recipients
+    raise ConflictError("no_recipients", "There is no address to send to. Add a recipient in the report settings.")
+
+
+async def add_requested_run(session: AsyncSession, user: User, request: ReportRunCreate, now: datetime) -> ReportRun:
+    scope = await get_accessible_scope(session, user, request.scope, request.scope_id)
+    is_recent = ReportRun.created_at > now - timedelta(hours=1)
+    recent_run_count = await session.scalar(select(func.count()).where(ReportRun.requested_by == user.id, is_recent))
+    if (recent_run_count or 0) >= MAX_HOURLY_RUN_COUNT:
+        raise RunLimitError
+    run = ReportRun(
+        scope=scope.type,
+        scope_id=scope.id,
+        period=request.period,
+        from_date=request.from_date,
+        to_date=request.to_date,
+        requested_by=user.id,
+        recipients=require_recipients(scope, user),
+        created_at=now,
+        next_attempt_at=now,
+    )
+    session.add(run)
+    return run
+
+
+async def requeue_failed_run(session: AsyncSession, user: User, run_id: UUID, now: datetime) -> ReportRun:
+    """Uses today's recipients, so that a corrected address takes effect. A queued run is returned unchanged."""
+    run = await session.get(ReportRun, run_id)
+    scope = await find_scope(session, run.scope, run.scope_id) if run else None
+    if run is None or scope is None or not can_access_scope(user, scope):
+        raise NotFoundError("report e-mail")
+    # Only a failed run is locked: the worker holds a queued run's lock for as long as it sends.
+    if run.status == RunStatus.FAILED:
+        await session.refresh(run, with_for_update=True)
+    if run.status == RunStatus.SENT:
+        raise ConflictError("run_sent", "This report has already been sent.")
+    if run.status == RunStatus.FAILED:
+        run.recipients = require_recipients(scope, user if run.requested_by else None)
+        run.status = RunStatus.QUEUED
+        run.attempt_count = 0
+        run.next_attempt_at = now
+        run.error_message = None
+    return run
+
+
+async def list_runs(session: AsyncSession, scope: Scope, cursor: UUID | None) -> ReportRunPage:
+    query = (
+        select(ReportRun)
+        .where(ReportRun.scope_id == scope.id)
+        .order_by(ReportRun.created_at.desc(), ReportRun.id.desc())
+        .limit(PAGE_SIZE + 1)
+    )
+    if cursor is not None:
+        last_run = aliased(ReportRun)
+        last_key = select(last_run.created_at, last_run.id).where(last_run.id == cursor)
+        query = query.where(tuple_(ReportRun.created_at, ReportRun.id) < last_key.scalar_subquery())
+    return ReportRunPage.from_overfetch([ReportRunRead.model_validate(run) for run in await session.scalars(query)])
