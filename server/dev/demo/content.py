@@ -74,3 +74,6 @@ CUSTOMER_NOTES = [
     "First-time buyer, here with a parent",
     "Asking about financing",
 ]
+REORDER_REASONS = ["Was moving a car when skipped", "Covered the phones this morning", "Checked in late by mistake"]
+REASSIGN_REASONS = ["Customer asked for another rep", "Customer prefers Spanish", "Needs a fleet specialist"]
+CANCEL_REASONS = ["Here for the service desk", "Logged twice", "Delivery driver"]

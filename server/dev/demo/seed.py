@@ -1,27 +1,20 @@
 """Creates the demo organization: its people, 90 days of history, and floors that are mid-shift now."""
 
+import asyncio
 import json
-from datetime import datetime, time, timedelta
+from concurrent.futures import ProcessPoolExecutor
 from pathlib import Path
-from random import Random
 
-from sqlalchemy.ext.asyncio import AsyncSession
-
+from dev.demo.bulk_insert import copy_rows
 from dev.demo.content import DEMO_STORES, ORGANIZATION_NAME, DemoStore
-from dev.demo.simulation import FloorSimulation
+from dev.demo.history import build_store_rows
 from floorturn.auth.passwords import LOW_COST
-from floorturn.board.lock import load_board
-from floorturn.board.rotation.closing import apply_midnight_reset
-from floorturn.board.state import BoardState
-from floorturn.clock import to_instant, to_local_date
 from floorturn.context import UnitOfWork
-from floorturn.models import Organization, Region, RepStatus, Role, User
-from floorturn.stores.defaults import add_store_with_defaults
+from floorturn.models import Organization, Region, Role, User
 
 ACCOUNTS = json.loads((Path(__file__).parents[3] / "dev" / "accounts.json").read_text())
 HISTORY_DAY_COUNT = 90
-WEEKDAY_TRAFFIC_FACTORS = [0.9, 0.8, 0.9, 0.9, 1.2, 1.8, 1.2]
-ELAPSED_SHIFT_TODAY = timedelta(hours=5)
+ROLES_WITHOUT_STORE = (Role.REGIONAL, Role.CORPORATE)
 
 
 def build_user(organization: Organization, display_name: str, role: Role, auth_subject: str | None = None) -> User:
@@ -37,52 +30,14 @@ def build_user(organization: Organization, display_name: str, role: Role, auth_s
     )
 
 
-def simulate_history(session: AsyncSession, board: BoardState, demo_store: DemoStore, manager: User) -> None:
-    now, store, random = board.now, board.store, Random(demo_store.name)
-    simulation = FloorSimulation(board, manager.id, random)
-    reps = list(board.reps.values())
-    while store.business_date < to_local_date(now, store.timezone):
-        factor = WEEKDAY_TRAFFIC_FACTORS[store.business_date.weekday()] * random.uniform(0.8, 1.2)
-        opening_time = to_instant(store.business_date, time(9), store.timezone)
-        midnight = to_instant(store.business_date + timedelta(days=1), time(0), store.timezone)
-        up_count = round(demo_store.weekday_up_count * factor)
-        simulation.simulate_day(opening_time, midnight, up_count, random.sample(reps, len(reps) - 3))
-        board.now = midnight
-        apply_midnight_reset(board)
-        session.add_all(board.ups.values())
-        board.ups.clear()
-
-    # Today's shift began a fixed time ago, whatever the hour, so that the floor is busy when the demo starts.
-    earliest_opening_time = to_instant(store.business_date, time(0, 15), store.timezone)
-    opening_time = max(now - ELAPSED_SHIFT_TODAY, earliest_opening_time)
-    simulation.simulate_day(opening_time, now, demo_store.weekday_up_count * 2, reps[:-2])
-    session.add_all([*board.ups.values(), *board.events, *simulation.answers])
+def build_staff(organization: Organization, demo_store: DemoStore, accounts: list[User]) -> list[User]:
+    reps = [build_user(organization, name, Role.REP) for name in demo_store.rep_names]
+    if demo_store.manager_name is None:
+        return [user for user in accounts if user.role not in ROLES_WITHOUT_STORE] + reps
+    return [build_user(organization, demo_store.manager_name, Role.STORE_MANAGER), *reps]
 
 
-async def add_demo_store(unit: UnitOfWork, demo_store: DemoStore, region: Region, staff: list[User]) -> None:
-    start: datetime = unit.context.clock() - timedelta(days=HISTORY_DAY_COUNT)
-    store = add_store_with_defaults(
-        unit.session,
-        org_id=region.org_id,
-        region_id=region.id,
-        name=demo_store.name,
-        timezone=demo_store.timezone,
-        now=start,
-    )
-    for user in staff:
-        user.store_ids = [store.id]
-    reps = [
-        RepStatus(store_id=store.id, user_id=user.id, state_changed_at=start) for user in staff if user.role == Role.REP
-    ]
-    unit.session.add_all([*staff, *reps])
-    await unit.session.flush()
-
-    board = await load_board(unit, store, None, None)
-    board.reps = {rep.user_id: rep for rep in reps}  # In the order of `staff`: the last two have today off.
-    simulate_history(unit.session, board, demo_store, next(user for user in staff if user.role == Role.STORE_MANAGER))
-
-
-async def add_demo_organization(unit: UnitOfWork) -> None:
+async def add_demo_organization(unit: UnitOfWork, day_count: int = HISTORY_DAY_COUNT) -> None:
     organization = Organization(name=ORGANIZATION_NAME, created_at=unit.context.clock())
     regions = {store.region_name: Region(org_id=organization.id, name=store.region_name) for store in DEMO_STORES}
     accounts = [
@@ -92,12 +47,22 @@ async def add_demo_organization(unit: UnitOfWork) -> None:
     for user in accounts:
         if user.role == Role.REGIONAL:
             user.region_ids = [regions[DEMO_STORES[0].region_name].id]
-    unit.session.add_all([organization, *regions.values(), *accounts])
+    unit.session.add_all([organization, *regions.values()])
+    unit.session.add_all(user for user in accounts if user.role in ROLES_WITHOUT_STORE)
 
-    for demo_store in DEMO_STORES:
-        if demo_store.manager_name is None:
-            staff = [user for user in accounts if user.role not in (Role.REGIONAL, Role.CORPORATE)]
-        else:
-            staff = [build_user(organization, demo_store.manager_name, Role.STORE_MANAGER)]
-        staff += [build_user(organization, name, Role.REP) for name in demo_store.rep_names]
-        await add_demo_store(unit, demo_store, regions[demo_store.region_name], staff)
+    # The simulations are CPU-bound and independent of each other.
+    with ProcessPoolExecutor(len(DEMO_STORES)) as executor:
+        futures = [
+            executor.submit(
+                build_store_rows,
+                demo_store,
+                regions[demo_store.region_name],
+                build_staff(organization, demo_store, accounts),
+                organization.created_at,
+                day_count,
+            )
+            for demo_store in DEMO_STORES
+        ]
+        for future in futures:
+            for model, rows in (await asyncio.wrap_future(future)).items():
+                await copy_rows(unit.session, model, rows)
