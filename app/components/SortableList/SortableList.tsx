@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams, type SortableGridRenderItem } from 'react-native-sortables';
 
 import { spacing } from '@/config/layout';
+import { moveItem } from '@/utils/moveItem';
 
 import { DragHandle } from './DragHandle';
 import type { MoveActions } from './types';
@@ -36,6 +37,29 @@ interface SortableListProps<Item> {
   scrollRef?: AnimatedRef<ScrollView>;
 }
 
+interface SortableItemProps<Item> extends Pick<SortableListProps<Item>, 'renderItem'> {
+  item: Item;
+  index: number;
+  name: string;
+  isLast: boolean;
+  onMove?: (fromIndex: number, toIndex: number) => void;
+}
+
+/** The handle and the move actions keep their identity, so that a memoized row skips the list's renders. */
+function SortableItem<Item>({ item, index, name, isLast, onMove, renderItem }: SortableItemProps<Item>): ReactElement {
+  const controls = useMemo(() => {
+    if (!onMove) {
+      return { dragHandle: null };
+    }
+    const actions: MoveActions = {
+      moveUp: index > 0 ? () => onMove(index, index - 1) : undefined,
+      moveDown: isLast ? undefined : () => onMove(index, index + 1),
+    };
+    return { ...actions, dragHandle: <DragHandle name={name} {...actions} /> };
+  }, [index, isLast, name, onMove]);
+  return renderItem({ item, index, ...controls });
+}
+
 export function SortableList<Item>({
   items,
   getKey,
@@ -51,15 +75,18 @@ export function SortableList<Item>({
   const [dragItems, setDragItems] = useState<Item[] | null>(null);
   const displayedItems = dragItems ?? items;
 
-  const moveItem = (fromIndex: number, toIndex: number): void => {
-    const item = displayedItems[fromIndex];
-    if (item === undefined || fromIndex === toIndex) {
-      return;
+  const latestProps = useRef({ items: displayedItems, onReorder });
+  useEffect(() => {
+    latestProps.current = { items: displayedItems, onReorder };
+  });
+
+  const handleMove = useCallback((fromIndex: number, toIndex: number): void => {
+    const latest = latestProps.current;
+    const item = latest.items[fromIndex];
+    if (item !== undefined && fromIndex !== toIndex) {
+      latest.onReorder(moveItem(latest.items, fromIndex, toIndex), { item, fromIndex, toIndex });
     }
-    const reorderedItems = displayedItems.filter((_, index) => index !== fromIndex);
-    reorderedItems.splice(toIndex, 0, item);
-    onReorder(reorderedItems, { item, fromIndex, toIndex });
-  };
+  }, []);
 
   const handleDragStart = (): void => {
     setDragItems(items);
@@ -68,20 +95,20 @@ export function SortableList<Item>({
 
   const handleDragEnd = ({ fromIndex, toIndex }: SortableGridDragEndParams<Item>): void => {
     setDragItems(null);
-    moveItem(fromIndex, toIndex);
+    handleMove(fromIndex, toIndex);
     onDragEnd?.();
   };
 
-  const renderSortableItem: SortableGridRenderItem<Item> = ({ item, index }) => {
-    if (disabled) {
-      return renderItem({ item, index, dragHandle: null });
-    }
-    const actions: MoveActions = {
-      moveUp: index > 0 ? () => moveItem(index, index - 1) : undefined,
-      moveDown: index < displayedItems.length - 1 ? () => moveItem(index, index + 1) : undefined,
-    };
-    return renderItem({ item, index, ...actions, dragHandle: <DragHandle name={getLabel(item)} {...actions} /> });
-  };
+  const renderSortableItem: SortableGridRenderItem<Item> = ({ item, index }) => (
+    <SortableItem
+      item={item}
+      index={index}
+      name={getLabel(item)}
+      isLast={index === displayedItems.length - 1}
+      onMove={disabled ? undefined : handleMove}
+      renderItem={renderItem}
+    />
+  );
 
   return (
     <Sortable.Grid

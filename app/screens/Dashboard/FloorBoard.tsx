@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ComponentProps, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RepState } from '@/api/generated';
+import { Card } from '@/components/Card/Card';
+import { Columns } from '@/components/Columns/Columns';
+import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
+import { useCanOperateFloor } from '@/hooks/useCanOperateFloor';
+import { useLayout } from '@/hooks/useLayout';
+
+import type { RowContext } from './BoardRepRow';
+import { FloorLinks } from './FloorLinks';
+import { LatestActivity } from './LatestActivity';
+import { QueueSection } from './QueueSection';
+import { RepGroup } from './RepGroup';
+
+/** The queue and the other groups of reps, arranged for the window's column count. */
+export function FloorBoard(props: Omit<ComponentProps<typeof QueueSection>, 'context'>): ReactElement {
+  const { board } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact, isWide } = useLayout();
+  const canOperate = useCanOperateFloor();
+  const context = useMemo<RowContext>(
+    () => ({
+      timeZone: board.timezone,
+      businessDate: board.business_date,
+      openRep: (repId) => navigation.navigate('RepDetail', { repId }),
+    }),
+    [board.timezone, board.business_date, navigation],
+  );
+
+  const isFloorEmpty = board.reps.every((rep) => rep.state === 'off');
+  const renderGroups = (...states: RepState[]) =>
+    states
+      .filter((state) => !isFloorEmpty || state === 'off')
+      .map((state) => <RepGroup key={state} state={state} board={board} context={context} />);
+
+  return (
+    <Columns>
+      <>
+        {isFloorEmpty ? (
+          <Card>
+            <EmptyMessage
+              icon="account-off"
+              tone="warning"
+              title={t('floor.dashboard.noRepsTitle')}
+              message={t(canOperate ? 'floor.dashboard.noRepsOperatorMessage' : 'floor.dashboard.noRepsMessage')}
+            />
+          </Card>
+        ) : (
+          <QueueSection {...props} context={context} />
+        )}
+        {!isCompact && renderGroups('break', 'off')}
+      </>
+      <>
+        {renderGroups('with_customer', 'awaiting_outcome')}
+        {isCompact && renderGroups('break', 'off')}
+        {!isWide && <FloorLinks board={board} />}
+      </>
+      {isWide && (
+        <>
+          <LatestActivity board={board} />
+          <FloorLinks board={board} />
+        </>
+      )}
+    </Columns>
+  );
+}
