@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from hypothesis import HealthCheck, seed, settings
 from hypothesis import strategies as st
-from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, precondition, rule
+from hypothesis.stateful import RuleBasedStateMachine, initialize, invariant, rule
 
 from floorturn.board.rotation import arrivals, closing, overrides, queue, visits
 from floorturn.board.rotation.changes import change_board
@@ -17,9 +17,7 @@ REP_NAMES = "ABCD"
 UP_STATE_BY_REP_STATE = {"pending_accept": "pending", "with_customer": "accepted", "awaiting_outcome": "finished"}
 
 rep_names = st.sampled_from(REP_NAMES)
-# Counted from the newest up, which is the most likely to be open.
-up_offsets = st.integers(0, 3)
-has_ups = precondition(lambda machine: machine.logged_ups)
+up_indexes = st.integers(0, 20)
 
 
 def log_unsold_outcome(board, up, _rep_id):
@@ -38,8 +36,10 @@ class RotationMachine(RuleBasedStateMachine):
         self.board = self.floor.board
         self.logged_ups = []
 
-    def get_up(self, offset):
-        return self.logged_ups[-1 - offset % len(self.logged_ups)]
+    def get_up(self, index):
+        """Chooses among the newest up of each state, so that closed ups do not crowd out the rarer states."""
+        ups = list({up.state: up for up in self.logged_ups}.values())
+        return ups[index % len(ups)]
 
     def get_rep(self, name):
         return self.board.reps[self.floor.reps[name].user_id]
@@ -60,9 +60,13 @@ class RotationMachine(RuleBasedStateMachine):
                 has_event = len(self.board.events) > event_count
                 assert has_event or self.capture_state() == state_before, "the board changed without an event"
 
-    @initialize(names=st.permutations(REP_NAMES))
-    def open_floor(self, names):
-        self.floor.check_in(*names[1:])
+    @initialize(step_counts=st.lists(st.integers(0, 3), min_size=1, max_size=len(REP_NAMES)), is_blocking=st.booleans())
+    def start_mid_shift(self, step_counts, is_blocking):
+        self.board.rules.block_on_pending_outcome = is_blocking
+        self.floor.check_in(*REP_NAMES)
+        for name, step_count in zip(REP_NAMES, step_counts, strict=False):
+            self.log_walk_in()
+            self.advance_current_visit(name, step_count)
 
     @rule(name=rep_names)
     def check_in(self, name):
@@ -96,10 +100,9 @@ class RotationMachine(RuleBasedStateMachine):
     def log_walk_in(self):
         self.logged_ups.append(self.apply_change(arrivals.add_up, uuid4(), VisitType.WALK_IN))
 
-    @has_ups
-    @rule(offset=up_offsets)
-    def log_be_back(self, offset):
-        up = self.apply_change(arrivals.add_up, uuid4(), VisitType.BE_BACK, original_up=self.get_up(offset))
+    @rule(index=up_indexes)
+    def log_be_back(self, index):
+        up = self.apply_change(arrivals.add_up, uuid4(), VisitType.BE_BACK, original_up=self.get_up(index))
         self.logged_ups.append(up)
 
     @rule(name=rep_names)
@@ -115,28 +118,31 @@ class RotationMachine(RuleBasedStateMachine):
             if up := self.board.ups.get(rep.current_up_id):
                 self.apply_change(VISIT_STEP_BY_UP_STATE[up.state], up, rep.user_id)
 
-    @has_ups
-    @rule(offset=up_offsets, step=st.sampled_from([*VISIT_STEP_BY_UP_STATE.values(), visits.defer_outcome]))
-    def apply_any_visit_step(self, offset, step):
-        self.apply_change(step, self.get_up(offset), None)
+    @rule(index=up_indexes, step=st.sampled_from(list(VISIT_STEP_BY_UP_STATE.values())))
+    def apply_any_visit_step(self, index, step):
+        self.apply_change(step, self.get_up(index), None)
 
-    @has_ups
-    @rule(offset=up_offsets)
-    def cancel_up(self, offset):
-        self.apply_change(overrides.cancel_up, self.get_up(offset), REASON)
+    @rule()
+    def defer_outcomes(self):
+        for up in self.board.list_ups("finished"):
+            self.apply_change(visits.defer_outcome, up, None)
 
-    @has_ups
-    @rule(offset=up_offsets, name=rep_names)
-    def reassign_up(self, offset, name):
-        self.apply_change(overrides.reassign_up, self.get_up(offset), self.get_rep(name), REASON)
+    @rule(index=up_indexes)
+    def cancel_up(self, index):
+        self.apply_change(overrides.cancel_up, self.get_up(index), REASON)
 
-    @has_ups
+    @rule(index=up_indexes)
+    def reassign_up(self, index):
+        up = self.get_up(index)
+        rep = min(self.board.reps.values(), key=lambda rep: rep.state != "available")
+        self.apply_change(overrides.reassign_up, up, rep, REASON)
+
     @rule(
-        offset=up_offsets,
+        index=up_indexes,
         change=st.sampled_from([overrides.offer_up_again, overrides.send_up_to_rotation, overrides.mark_up_unserved]),
     )
-    def resolve_waiting_up(self, offset, change):
-        self.apply_change(change, self.get_up(offset))
+    def resolve_waiting_up(self, index, change):
+        self.apply_change(change, self.get_up(index))
 
     @rule(name=st.sampled_from(["beback_to_original", "appointment_consumes_turn", "block_on_pending_outcome"]))
     def toggle_rule(self, name):
