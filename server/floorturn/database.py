@@ -14,16 +14,25 @@ def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, *, pool_size: int = 10, is_autocommit: bool = False) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url),
-        pool_size=10,
-        max_overflow=5,
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=True,
+        pool_size=pool_size,
+        max_overflow=0,
         pool_timeout=5,
         # Statement parameters include password hashes and customer notes, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC"},
+        # JIT compilation takes longer than it saves on the report queries.
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC -c jit=off"},
     )
+
+
+def create_poll_engine(database_url: str) -> AsyncEngine:
+    """For board polls, which are most requests. Without a transaction a poll is one round trip instead of three, and
+    keeps its prepared statements, which psycopg discards at every rollback. Reports cannot exhaust this pool."""
+    return create_database_engine(database_url, pool_size=5, is_autocommit=True)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
