@@ -41,3 +41,11 @@ class InvalidInputError(ApiError):
 
     def __init__(self, fields: dict[str, str]) -> None:
         super().__init__("invalid_input", next(iter(fields.values())), fields)
+
+
+class RateLimitError(ApiError):
+    status_code = 429
+
+    def __init__(self, code: str, message: str, retry_after_s: int) -> None:
+        super().__init__(code, message)
+        self.retry_after_s = retry_after_s

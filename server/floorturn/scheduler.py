@@ -2,6 +2,7 @@
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from floorturn.auth.throttle import delete_expired_attempts
 from floorturn.board.jobs import expire_deadlines, reset_boards_at_midnight
 from floorturn.context import AppContext
 from floorturn.reports.jobs import queue_due_reports
@@ -11,6 +12,7 @@ JOB_INTERVALS_S = {
     expire_deadlines: 1,
     reset_boards_at_midnight: 60,
     queue_due_reports: 60,
+    delete_expired_attempts: 900,
 }
 
 

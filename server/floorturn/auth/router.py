@@ -1,16 +1,17 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from floorturn.auth import service
 from floorturn.auth.dependencies import AuthenticatedUser
 from floorturn.auth.schemas import LoginRequest, PasswordChangeRequest, RefreshTokenRequest, SessionRead, UserRead
+from floorturn.auth.throttle import get_attempt_source
 from floorturn.context import RequestUnit
 
 router = APIRouter(tags=["auth"])
 
 
 @router.post("/auth/login")
-async def sign_in(body: LoginRequest, unit: RequestUnit) -> SessionRead:
-    session_read = await service.sign_in(unit, body)
+async def sign_in(body: LoginRequest, request: Request, unit: RequestUnit) -> SessionRead:
+    session_read = await service.sign_in(unit, body, get_attempt_source(request.client))
     await unit.commit()
     return session_read
 

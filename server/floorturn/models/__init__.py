@@ -3,6 +3,7 @@
 from floorturn.models.base import Base
 from floorturn.models.organizations import BoardRules, Organization, Region, Store
 from floorturn.models.outcomes import OutcomeAnswer, OutcomeQuestion, QuestionSnapshot, QuestionType
+from floorturn.models.password_attempts import PasswordAttempt
 from floorturn.models.queue_events import EventKind, QueueEvent
 from floorturn.models.rep_statuses import RepState, RepStatus
 from floorturn.models.reports import (
@@ -27,6 +28,7 @@ __all__ = [
     "Organization",
     "OutcomeAnswer",
     "OutcomeQuestion",
+    "PasswordAttempt",
     "QuestionSnapshot",
     "QuestionType",
     "QueueEvent",
