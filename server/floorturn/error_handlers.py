@@ -7,14 +7,17 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
-from pydantic import BaseModel
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from floorturn.errors import ApiError, InvalidInputError
+from floorturn.error_responses import ErrorRead, ErrorResponse
+from floorturn.errors import ApiError, InvalidInputError, RateLimitError
+from floorturn.middleware.size_limits import build_body_limit_response
 
 logger = logging.getLogger(__name__)
+
+MAX_REPORTED_FIELD_COUNT = 100
+OUTAGE_RETRY_AFTER_S = 5
 
 # Keyed by pydantic's error type; the placeholders come from the error's context.
 VALIDATION_MESSAGES = {
@@ -22,21 +25,12 @@ VALIDATION_MESSAGES = {
     "string_too_short": "Use {min_length} or more characters.",
     "string_too_long": "Use {max_length} characters or fewer.",
     "string_pattern_mismatch": "This contains a character that can't be saved.",
+    "string_unicode": "This contains a character that can't be saved.",
     "greater_than_equal": "Use {ge} or more.",
     "less_than_equal": "Use {le} or less.",
     "too_short": "Add at least {min_length}.",
     "too_long": "The limit is {max_length}.",
 }
-
-
-class ErrorRead(BaseModel):
-    code: str
-    message: str
-    fields: dict[str, str] | None = None
-
-
-def build_error_response(status_code: int, error: ErrorRead) -> JSONResponse:
-    return JSONResponse(error.model_dump(exclude_none=True), status_code)
 
 
 def format_validation_message(detail: Mapping[str, Any]) -> str:
@@ -45,34 +39,39 @@ def format_validation_message(detail: Mapping[str, Any]) -> str:
     return str(detail["msg"]).removeprefix("Value error, ")
 
 
+def format_field_name(detail: Mapping[str, Any]) -> str:
+    # `loc` starts with the request part: body, query or path. For invalid JSON, a character offset follows.
+    part, *path = detail["loc"]
+    return ".".join(map(str, path)) if path and detail["type"] != "json_invalid" else str(part)
+
+
+async def handle_unexpected_error(_request: Request, _error: Exception) -> ErrorResponse:
+    return ErrorResponse(ErrorRead(code="internal_error", message="Something went wrong on our side. Try again."), 500)
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    async def handle_api_error(_request: Request, error: ApiError) -> ErrorResponse:
         body = ErrorRead(code=error.code, message=error.message, fields=error.fields)
-        return build_error_response(error.status_code, body)
+        headers = {"Retry-After": str(error.retry_after_s)} if isinstance(error, RateLimitError) else None
+        return ErrorResponse(body, error.status_code, headers)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
-        # The first element of `loc` is the request part: body, query or path.
-        fields = {
-            ".".join(map(str, detail["loc"][1:] or detail["loc"])): format_validation_message(detail)
-            for detail in error.errors()
-        }
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> ErrorResponse:
+        details = error.errors()[:MAX_REPORTED_FIELD_COUNT]
+        fields = {format_field_name(detail): format_validation_message(detail) for detail in details}
         return await handle_api_error(request, InvalidInputError(fields))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_error(request: Request, error: HTTPException) -> ErrorResponse:
+        if error.status_code == 413:
+            return build_body_limit_response(request.scope)
         body = ErrorRead(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
-        return build_error_response(error.status_code, body)
+        return ErrorResponse(body, error.status_code, error.headers)
 
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
-    async def handle_database_outage(_request: Request, error: exc.SQLAlchemyError) -> JSONResponse:
-        logger.warning("PostgreSQL is unavailable: %s", type(error).__name__)
+    async def handle_database_outage(_request: Request, error: exc.SQLAlchemyError) -> ErrorResponse:
+        logger.warning("A database call failed", exc_info=error)
         body = ErrorRead(code="service_unavailable", message="Floorturn is unavailable right now. Try again shortly.")
-        return build_error_response(503, body)
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        body = ErrorRead(code="internal_error", message="Something went wrong on our side. Try again.")
-        return build_error_response(500, body)
+        return ErrorResponse(body, 503, {"Retry-After": str(OUTAGE_RETRY_AFTER_S)})

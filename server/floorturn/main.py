@@ -7,6 +7,8 @@ from importlib.metadata import version
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
+from starlette.middleware import Middleware
+from starlette.middleware.errors import ServerErrorMiddleware
 
 from floorturn.auth.passwords import PasswordHasher
 from floorturn.board.listener import BoardListener
@@ -14,12 +16,15 @@ from floorturn.clock import Clock, get_utc_now
 from floorturn.config import Settings
 from floorturn.context import AppContext
 from floorturn.database import create_database_engine, create_session_factory
-from floorturn.error_handlers import ErrorRead, register_error_handlers
-from floorturn.middleware import ServerTimeMiddleware
+from floorturn.error_handlers import handle_unexpected_error, register_error_handlers
+from floorturn.error_responses import ErrorRead
+from floorturn.middleware.request_context import RequestContextMiddleware
+from floorturn.middleware.size_limits import SizeLimitMiddleware
 from floorturn.push.dispatcher import PushDispatcher
 from floorturn.push.gateway import PushGateway
 from floorturn.routes import ROUTERS
 from floorturn.scheduler import add_jobs
+from floorturn.web_build import mount_web_build
 
 
 def create_app(
@@ -58,6 +63,12 @@ def create_app(
         title="Floorturn",
         version=version("floorturn"),
         lifespan=manage_lifespan,
+        middleware=[
+            Middleware(RequestContextMiddleware, clock=clock),
+            # FastAPI's own instance is outermost, where a 500 would get no request id and no server time.
+            Middleware(ServerErrorMiddleware, handler=handle_unexpected_error),
+            Middleware(SizeLimitMiddleware),
+        ],
         # The app's generated hooks are named after the operation ids.
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorRead}},
@@ -67,10 +78,9 @@ def create_app(
     )
     app.state.context = context
     app.state.board_listener = board_listener
-    app.add_middleware(ServerTimeMiddleware, clock=clock)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     if settings.web_build_directory is not None:
-        app.frontend("/app", directory=settings.web_build_directory, fallback="index.html")
+        mount_web_build(app, settings.web_build_directory)
     return app
