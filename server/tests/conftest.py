@@ -27,9 +27,11 @@ def database_url():
     """A migrated database of this test process, on the server that DATABASE_URL names."""
     url = replace_database_name(DevSettings().database_url, f"floorturn_test_{uuid4().hex}")
     create_database_if_missing(url)
-    apply_migrations(url)
-    yield url
-    drop_database(url)
+    try:
+        apply_migrations(url)
+        yield url
+    finally:
+        drop_database(url)
 
 
 @pytest.fixture
