@@ -1,11 +1,11 @@
 """A report's tables as one CSV file, one table below the other."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from itertools import groupby
 
 from floorturn.models import QuestionType, ReportSection
-from floorturn.reports.csv_files import CsvFile, CsvRow, build_csv_file, format_csv_rows
+from floorturn.reports.csv_files import CsvFile, build_csv_file
 from floorturn.reports.labels import (
     SECTION_TITLES,
     VISIT_TYPE_LABELS,
@@ -15,6 +15,9 @@ from floorturn.reports.labels import (
     format_question_label,
 )
 from floorturn.reports.schemas import Report, StoreDetails
+from floorturn.spreadsheets import format_csv
+
+CsvRow = Sequence[object]
 
 # Column headers, and the schema attributes that fill them.
 TYPE_COLUMNS = {"Walk-ins": "walk_in_count", "Be-backs": "be_back_count", "Appointments": "appointment_count"}
@@ -115,4 +118,4 @@ def export_tables(report: Report, sections: list[ReportSection]) -> CsvFile:
     for section, table_rows in tables.items():
         if section in sections:
             rows += [[], [SECTION_TITLES[section]], *table_rows]
-    return build_csv_file(report.scope_name, "report", report.dates, format_csv_rows(rows))
+    return build_csv_file(report.scope_name, "report", report.dates, format_csv(rows))

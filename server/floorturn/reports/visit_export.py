@@ -10,17 +10,18 @@ from floorturn.json_queries import AnySelect
 from floorturn.models import QuestionSnapshot, QuestionType, ScopeType, Store, Up, UpState, User
 from floorturn.outcomes.history import ANSWERS
 from floorturn.reports.answers import list_question_results
-from floorturn.reports.csv_files import CsvFile, build_csv_file, format_csv_rows
+from floorturn.reports.csv_files import CsvFile, build_csv_file
 from floorturn.reports.labels import VISIT_TYPE_LABELS, format_question_label
 from floorturn.reports.periods import DateRange
 from floorturn.reports.queries import ACCEPT_SECONDS, VISIT_SECONDS, is_up_in_report, round_seconds
 from floorturn.reports.schemas import QuestionResults
 from floorturn.reports.scopes import Scope
 from floorturn.results import IS_ACCEPTED_VISIT, IS_TRAFFIC
+from floorturn.spreadsheets import BYTE_ORDER_MARK, format_csv
 
 MAX_VISIT_COUNT = 200_000
 # Rows formatted between two awaits. Small, so that an export does not stall the event loop.
-BATCH_SIZE = 500
+BATCH_SIZE = 200
 
 STATE_LABELS = {
     UpState.UNASSIGNED: "Waiting",
@@ -82,11 +83,9 @@ async def export_visits(session: AsyncSession, scope: Scope, dates: DateRange) -
     if questions:
         query = query.add_columns(Up.question_snapshot, ANSWERS)
 
-    chunks = [format_csv_rows([[*VISIT_COLUMNS, *map(format_question_label, questions)]])]
+    chunks = [format_csv([[*VISIT_COLUMNS, *map(format_question_label, questions)]])]
     result = await session.stream(query.execution_options(yield_per=BATCH_SIZE))
     async for rows in result.partitions():
-        if questions:
-            chunks.append(format_csv_rows([*row[:-2], *get_answer_cells(questions, *row[-2:])] for row in rows))
-        else:
-            chunks.append(format_csv_rows(rows))
+        cells = ([*row[:-2], *get_answer_cells(questions, *row[-2:])] if questions else row for row in rows)
+        chunks.append(format_csv(cells).removeprefix(BYTE_ORDER_MARK))
     return build_csv_file(scope.name, "visits", dates, "".join(chunks))

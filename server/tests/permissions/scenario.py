@@ -6,6 +6,7 @@ from uuid import uuid4
 from floorturn.models import Role
 from tests.support.factory import PASSWORD
 from tests.support.questions import list_questions
+from tests.support.reports import build_failed_run
 
 # The columns of the permission table.
 CALLER_NAMES = (
@@ -88,6 +89,9 @@ async def create_scenario(factory, up_state):
     floor = await factory.create_floor(organization, region=region)
     await floor.check_in("A", "B")
     questions = await list_questions(floor)
+    await factory.update_rules(floor.store, report_recipients=["owner@summit.example"])
+    failed_run = build_failed_run(floor, factory.context.clock())
+    await factory.insert_rows(failed_run)
     values = {
         "org_id": organization.id,
         "region_id": region.id,
@@ -100,6 +104,7 @@ async def create_scenario(factory, up_state):
         "question_id": questions[-1]["id"],
         "question_ids": [question["id"] for question in questions],
         "up_id": (await create_up(floor, up_state))["id"] if up_state else None,
+        "run_id": failed_run.id,
         "new_id": uuid4(),
     }
     return Scenario(floor, region, values)

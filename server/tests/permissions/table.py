@@ -22,6 +22,7 @@ FLOOR_MANAGERS =        (403, 200, 403, 200, 403,   403, 404, 403, 404,   403, 4
 MANAGERS =              (403, 200, 200, 200, 403,   403, 404, 404, 404,   403, 401, 401)
 MANAGERS_NO_CONTENT =   (403, 204, 204, 204, 403,   403, 404, 404, 404,   403, 401, 401)
 ADMINS =                (403, 403, 403, 200, 403,   403, 403, 403, 404,   403, 401, 401)
+REGION_MANAGERS =       (403, 404, 200, 200, 403,   403, 404, 404, 404,   403, 401, 401)
 # A rep who names another rep is refused for their role, before the store is looked up.
 NAMED_REP_OR_MANAGERS = (200, 200, 403, 200, 403,   403, 404, 403, 404,   403, 401, 401)
 # A roster names its stores in rows, so a store outside the importer's scope is an error in the file.
@@ -47,6 +48,10 @@ ANSWERS = {"answers": [{"question_id": "{question_id}", "value": "Sold"}]}
 NEW_REP = {"auth_subject": "{new_id}", "display_name": "Maya Chen", "role": "rep", "store_ids": ["{store_id}"]}
 NEW_REP_ROSTER = {"file": "Name,Login,Role,Stores\nMaya Chen,{new_id},rep,Northgate Motors"}
 QUESTION_IDS = [f"{{question_ids[{index}]}}" for index in range(4)]
+STORE_SCOPE = {"scope": "store", "scope_id": "{store_id}"}
+REGION_SCOPE = {"scope": "region", "scope_id": "{region_id}"}
+DATES = {"from": "2027-01-13", "to": "2027-01-13"}
+REPORT_SETTINGS = {"report_recipients": [], "daily_send_time": "08:00", "report_periods": [], "report_sections": []}
 
 PERMISSION_TABLE = {
     "GET /health": Row(PUBLIC),
@@ -102,4 +107,14 @@ PERMISSION_TABLE = {
     "GET /roster/template": Row(ANY_FLOOR_MANAGER),
     "POST /roster/preview": Row(ANY_FLOOR_MANAGER, files=NEW_REP_ROSTER),
     "POST /roster/import": Row(ROSTER_IMPORTERS, files=NEW_REP_ROSTER),
+    "GET /reports": Row(MANAGERS, params=STORE_SCOPE | DATES),
+    "GET /reports/traffic": Row(MANAGERS, params=STORE_SCOPE | DATES),
+    "GET /reports/export": Row(REGION_MANAGERS, params=REGION_SCOPE | DATES),
+    "GET /reports/scopes": Row(ANY_MANAGER),
+    "GET /reports/settings": Row(MANAGERS, params=STORE_SCOPE),
+    "PUT /reports/settings": Row(REGION_MANAGERS, REPORT_SETTINGS, params=REGION_SCOPE),
+    "GET /reports/recipients": Row(MANAGERS, params=STORE_SCOPE),
+    "POST /reports/send": Row(MANAGERS, STORE_SCOPE | DATES | {"period": "day"}),
+    "GET /reports/runs": Row(MANAGERS, params=STORE_SCOPE),
+    "POST /reports/runs/{run_id}/retry": Row(MANAGERS),
 }

@@ -7,7 +7,7 @@ from queue import Empty
 from uuid import UUID, uuid4
 
 from floorturn.clock import to_instant
-from floorturn.models import Up, UpState, VisitType
+from floorturn.models import ReportPeriod, ReportRun, RunStatus, ScopeType, Up, UpState, VisitType
 from floorturn.reports.broker import get_queue_name
 from floorturn.reports.delivery import attempt_delivery
 from floorturn.reports.tasks import create_worker
@@ -50,6 +50,20 @@ def build_visits(floor, day=TODAY, *, count=1, sold_count=0, rep="A", **columns)
         )
         for index in range(count)
     ]
+
+
+def build_failed_run(floor, now):
+    return ReportRun(
+        scope=ScopeType.STORE,
+        scope_id=floor.store.id,
+        period=ReportPeriod.DAY,
+        from_date=now.date(),
+        to_date=now.date(),
+        created_at=now,
+        status=RunStatus.FAILED,
+        recipients=["owner@summit.example"],
+        next_attempt_at=None,
+    )
 
 
 def set_time(clock, timestamp):
