@@ -6,6 +6,7 @@ import { subscribeToForeground } from '@/device/foreground';
 import { subscribeToNetwork } from '@/device/network';
 import { connectionChanged } from '@/store/connectionSlice';
 import type { AppStore } from '@/store/createAppStore';
+import { shareOutboxAcrossTabs } from '@/store/shareOutboxAcrossTabs';
 import { shareSessionAcrossTabs } from '@/store/shareSessionAcrossTabs';
 
 import { useAppDependencies } from './useAppDependencies';
@@ -24,6 +25,7 @@ export function useStoreSubscriptions(): void {
   useGetHealthQuery(undefined, { skip: !isOffline, pollingInterval: HEALTH_POLL_INTERVAL_MS });
 
   useEffect(() => shareSessionAcrossTabs(store), [store]);
+  useEffect(() => shareOutboxAcrossTabs(store), [store]);
 
   useEffect(
     () => subscribeToForeground((isForeground) => store.dispatch(isForeground ? onFocus() : onFocusLost())),

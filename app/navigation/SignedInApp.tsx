@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -38,6 +38,8 @@ export function SignedInApp(): ReactElement {
   const routes = useMemo(() => getRoleRoutes(role), [role]);
   const linking = useMemo(() => createLinking(routes), [routes]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  // Overlays navigate from their effects, which fails before the container is ready.
+  const [isNavigationReady, setIsNavigationReady] = useState(false);
   const hasTabs = routes.tabs.length > 0;
 
   // These subscriptions keep the stored user and store list current.
@@ -50,6 +52,7 @@ export function SignedInApp(): ReactElement {
         ref={navigationRef}
         theme={navigationTheme}
         linking={linking}
+        onReady={() => setIsNavigationReady(true)}
         documentTitle={{
           formatter: (options) =>
             options?.title ? t('navigation.pageTitle', { title: options.title }) : t('common.appName'),
@@ -68,9 +71,7 @@ export function SignedInApp(): ReactElement {
                 {/* Measures the insets that remain below the banners and beside the sidebar. */}
                 <SafeAreaProvider>{children}</SafeAreaProvider>
               </View>
-              {routes.overlays.map((Overlay, index) => (
-                <Overlay key={index} />
-              ))}
+              {isNavigationReady && routes.overlays.map((Overlay, index) => <Overlay key={index} />)}
             </View>
           )}
         >

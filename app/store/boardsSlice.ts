@@ -1,7 +1,7 @@
-import { createSlice, current } from '@reduxjs/toolkit';
+import { createSlice, current, isAnyOf } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
-import { api, type BoardRead } from '@/api/generated';
+import { api, type BoardRead, type UpRead, type UpState } from '@/api/generated';
 import { REQUEST_TIMEOUT_MS } from '@/api/httpClient';
 
 import { sessionEnded } from './authSlice';
@@ -19,6 +19,14 @@ interface BoardsState {
 /** A board that nobody has polled for this long is dropped when another arrives. */
 const UNUSED_BOARD_LIFETIME_MS = 60_000;
 const NO_ACCESS_STATUSES = [403, 404];
+const NEXT_UP_STATES: Partial<Record<UpState, UpState>> = {
+  pending: 'accepted',
+  accepted: 'finished',
+  finished: 'outcome_logged',
+};
+
+const { acceptUp, finishUp, submitOutcome } = api.endpoints;
+const isVisitStep = isAnyOf(acceptUp.matchFulfilled, finishUp.matchFulfilled, submitOutcome.matchFulfilled);
 
 const initialState: BoardsState = { byStoreId: {} };
 
@@ -49,6 +57,23 @@ function isLateResponse(entry: BoardEntry, board: BoardRead, receivedAt: number)
   return board.version < entry.board.version && Math.abs(receivedAt - entry.syncedAt) <= REQUEST_TIMEOUT_MS;
 }
 
+/**
+ * Applies the response to the caller's own accept, finish or outcome, so that the next screen needs no second request.
+ * The step incremented the server's version too, which makes a board from before it a late response.
+ */
+function applyVisitStep(board: BoardRead, up: UpRead): void {
+  const previousUp = [...board.ups, ...board.pending_outcomes].find(({ id }) => id === up.id);
+  if (!previousUp || NEXT_UP_STATES[previousUp.state] !== up.state) {
+    return;
+  }
+  board.version += 1;
+  board.pending_outcomes = board.pending_outcomes.filter(({ id }) => id !== up.id);
+  board.ups = board.ups.flatMap((other) => (other.id !== up.id ? other : up.state === 'accepted' ? up : []));
+  if (up.state === 'finished') {
+    board.pending_outcomes.unshift(up);
+  }
+}
+
 /** The signed-in user's latest boards. They are persisted, for a cold start offline. */
 export const boardsSlice = createSlice({
   name: 'boards',
@@ -72,6 +97,14 @@ export const boardsSlice = createSlice({
           ...Object.fromEntries(usedEntries),
           [storeId]: { board: entry ? shareStructure(entry.board, board) : board, syncedAt },
         };
+      })
+      .addMatcher(isVisitStep, (state, { payload: up, meta }) => {
+        const entry = state.byStoreId[up.store_id];
+        // A manager's step names the rep. It opens no screen, so it can wait for the next board.
+        const { originalArgs } = meta.arg;
+        if (entry && !('body' in originalArgs && originalArgs.body?.rep_id)) {
+          applyVisitStep(entry.board, up);
+        }
       })
       .addMatcher(api.endpoints.getBoard.matchRejected, (state, { payload: error, meta }) => {
         if (error?.status && NO_ACCESS_STATUSES.includes(error.status)) {

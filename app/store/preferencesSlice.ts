@@ -2,7 +2,13 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ThemePreference } from '@/config/theme';
 
-const initialState: { theme: ThemePreference } = { theme: 'system' };
+interface PreferencesState {
+  theme: ThemePreference;
+  /** True once this device has shown the notification permission prompt. */
+  hasRequestedNotifications: boolean;
+}
+
+const initialState: PreferencesState = { theme: 'system', hasRequestedNotifications: false };
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -11,9 +17,15 @@ export const preferencesSlice = createSlice({
     themeSelected: (state, action: PayloadAction<ThemePreference>) => {
       state.theme = action.payload;
     },
+    notificationsRequested: (state) => {
+      state.hasRequestedNotifications = true;
+    },
   },
-  selectors: { selectThemePreference: (state) => state.theme },
+  selectors: {
+    selectHasRequestedNotifications: (state) => state.hasRequestedNotifications,
+    selectThemePreference: (state) => state.theme,
+  },
 });
 
-export const { themeSelected } = preferencesSlice.actions;
-export const { selectThemePreference } = preferencesSlice.selectors;
+export const { themeSelected, notificationsRequested } = preferencesSlice.actions;
+export const { selectThemePreference, selectHasRequestedNotifications } = preferencesSlice.selectors;

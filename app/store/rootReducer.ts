@@ -7,11 +7,13 @@ import { api } from '@/api/generated';
 import { authSlice } from './authSlice';
 import { boardsSlice } from './boardsSlice';
 import { connectionSlice } from './connectionSlice';
+import { noticeSlice } from './noticeSlice';
+import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { selectedStoreSlice } from './selectedStoreSlice';
 
 /** A persisted slice that holds server data must reset on `sessionEnded`. */
-const PERSISTED_SLICES = [authSlice, preferencesSlice, selectedStoreSlice] as const;
+const PERSISTED_SLICES = [authSlice, noticeSlice, preferencesSlice, selectedStoreSlice] as const;
 
 function persist<State>(key: string, reducer: Reducer<State>, whitelist?: string[]) {
   // When a persisted slice changes shape, increment `version` and add a `migrate` step.
@@ -20,9 +22,10 @@ function persist<State>(key: string, reducer: Reducer<State>, whitelist?: string
 }
 
 function createRootReducer() {
-  // A write replaces a whole storage key, so a slice that changes with every poll has its own.
+  // A write replaces a whole storage key, so the slices that change with every poll or keystroke have their own.
   return combineSlices(api, connectionSlice, ...PERSISTED_SLICES, {
     [boardsSlice.name]: persist('floorturn-boards', boardsSlice.reducer),
+    [outboxSlice.name]: persist('floorturn-outbox', outboxSlice.reducer),
   });
 }
 

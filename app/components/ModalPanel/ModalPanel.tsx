@@ -12,6 +12,7 @@ import { SurfaceContext } from '@/hooks/useControlBackground';
 import { useLayout } from '@/hooks/useLayout';
 
 import { DiscardPrompt } from './DiscardPrompt';
+import { useArePanelsSuspended } from './panelSuspension';
 
 export interface ModalPanelProps {
   visible: boolean;
@@ -42,6 +43,7 @@ export function ModalPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
+  const isSuspended = useArePanelsSuspended();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (isConfirmingDiscard && !(visible && hasUnsavedInput)) {
     setIsConfirmingDiscard(false);
@@ -56,7 +58,7 @@ export function ModalPanel({
 
   return (
     <Modal
-      visible={visible}
+      visible={visible && !isSuspended}
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -1,3 +1,8 @@
+import { InVisitScreen } from '@/screens/InVisit/InVisitScreen';
+import { OutcomeFormScreen } from '@/screens/OutcomeForm/OutcomeFormScreen';
+import { RepHomeScreen } from '@/screens/RepHome/RepHomeScreen';
+import { RepOverlay } from '@/screens/RepOverlay/RepOverlay';
+
 import { OPERATOR_ROLES, type FeatureRoutes } from '../routeDefinition';
 
 export type RepTabParams = { Home: undefined };
@@ -9,14 +14,21 @@ export type RepStackParams = {
 
 export const repRoutes: FeatureRoutes<RepTabParams, RepStackParams> = {
   tabs: {
-    Home: { path: 'home', titleKey: 'navigation.home', icon: 'home', roles: ['rep'] },
+    Home: { path: 'home', titleKey: 'navigation.home', icon: 'home', roles: ['rep'], component: RepHomeScreen },
   },
   screens: {
-    InVisit: { path: 'visits/:upId/in-progress', titleKey: 'navigation.inVisit', roles: ['rep'] },
+    InVisit: {
+      path: 'visits/:upId/in-progress',
+      titleKey: 'navigation.inVisit',
+      roles: ['rep'],
+      component: InVisitScreen,
+    },
     OutcomeForm: {
       path: 'visits/:upId/outcome',
       titleKey: 'navigation.outcomeForm',
       roles: ['rep', ...OPERATOR_ROLES],
+      component: OutcomeFormScreen,
     },
   },
+  overlay: { roles: ['rep'], component: RepOverlay },
 };

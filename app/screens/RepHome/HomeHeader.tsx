@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BoardRepRead } from '@/api/generated';
+import { Badge } from '@/components/Badge/Badge';
+import { PageHeader } from '@/components/PageHeader/PageHeader';
+import { PickerPill } from '@/components/PickerPill/PickerPill';
+import { REP_STATE_APPEARANCE } from '@/config/appearance';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { RepFloor } from '@/hooks/useRepFloor';
+import { useSelectedStore } from '@/hooks/useSelectedStore';
+
+function StateBadge({ rep }: { rep: BoardRepRead }): ReactElement {
+  const { t } = useTranslation();
+  if (rep.is_blocked) {
+    return <Badge dot tone="warning" label={t('rep.queue.blocked')} />;
+  }
+  const { tone, labelKey } = REP_STATE_APPEARANCE[rep.state];
+  return <Badge dot tone={tone} label={t(rep.state === 'pending_accept' ? 'rep.up.badge' : labelKey)} />;
+}
+
+export function HomeHeader({ floor: { rep } }: { floor: RepFloor }): ReactElement {
+  const { t } = useTranslation();
+  const [firstName] = useCurrentUser().display_name.split(' ');
+  const { store, stores, selectStore } = useSelectedStore();
+  // A rep is checked in at one store at a time.
+  const canChangeStore = stores.length > 1 && (!rep || rep.state === 'off');
+
+  return (
+    <PageHeader
+      title={t('rep.home.greeting', { name: firstName })}
+      subtitle={store?.name}
+      actions={
+        store && canChangeStore ? (
+          <PickerPill
+            title={t('rep.home.store')}
+            options={stores.map(({ id, name }) => ({ value: id, label: name }))}
+            value={store.id}
+            onChange={selectStore}
+          />
+        ) : (
+          rep && <StateBadge rep={rep} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { navigationRef } from '@/navigation/navigationRef';
+
+export function isHomeFocused(): boolean {
+  const routeName: string | undefined = navigationRef.getCurrentRoute()?.name;
+  return routeName === 'Home';
+}
