@@ -3,6 +3,8 @@ import { t } from 'i18next';
 import type { BoardRead, BoardRepRead, UpRead } from '@/api/generated';
 import type { Tone } from '@/config/colors';
 
+import { formatDuration } from './formatDuration';
+
 const UP_STATE_TONES: Record<UpRead['state'], Tone> = {
   unassigned: 'warning',
   pending: 'primary',
@@ -25,6 +27,10 @@ export function getUpStatus({ state, is_sold }: UpRead): { label: string; tone: 
   return state === 'outcome_logged' && is_sold
     ? { label: t('floor.upStatus.sold'), tone: 'success' }
     : { label: t(`floor.upStatus.${state}`), tone: UP_STATE_TONES[state] };
+}
+
+export function getTimeWithCustomer({ accepted_at, finished_at }: UpRead): string | null {
+  return accepted_at && finished_at && formatDuration((Date.parse(finished_at) - Date.parse(accepted_at)) / 1000);
 }
 
 /** "Walk-in · The Hendersons" */

@@ -5,7 +5,7 @@ import { ConfirmPanel, type ConfirmPanelProps } from '@/components/ConfirmPanel/
 import { FilterPillGroup } from '@/components/FilterPillGroup/FilterPillGroup';
 import { TextField } from '@/components/TextField/TextField';
 
-interface ReasonPanelProps extends Omit<ConfirmPanelProps, 'onConfirm' | 'hasUnsavedInput'> {
+interface ReasonPanelProps extends Omit<ConfirmPanelProps, 'onConfirm'> {
   commonReasons: readonly string[];
   /** Receives the trimmed reason. */
   onConfirm: (reason: string) => void;
@@ -36,7 +36,7 @@ function VisibleReasonPanel({ commonReasons, onConfirm, children, ...panelProps 
   return (
     <ConfirmPanel
       {...panelProps}
-      hasUnsavedInput={reason !== '' && !commonReasons.includes(reason)}
+      hasUnsavedInput={panelProps.hasUnsavedInput || (reason !== '' && !commonReasons.includes(reason))}
       onConfirm={submitReason}
     >
       {children}

@@ -60,10 +60,8 @@ export function Screen({
             ref={scrollRef}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
-            {...(!!footer && {
-              onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
-              onContentSizeChange: (_, height) => setContentHeight(height),
-            })}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             style={isFooterAdjacent && styles.fitContent}
             contentContainerStyle={[contentStyle, styles.scrollContent, centered && styles.centered]}
           >

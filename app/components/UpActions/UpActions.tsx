@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   useCancelUpMutation,
@@ -13,8 +12,8 @@ import {
 import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { ConfirmPanel } from '@/components/ConfirmPanel/ConfirmPanel';
+import { PillButtonRow } from '@/components/PillButtonRow/PillButtonRow';
 import { ReasonPanel } from '@/components/ReasonPanel/ReasonPanel';
-import { spacing } from '@/config/layout';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import { describeUp } from '@/utils/describeUp';
@@ -58,7 +57,6 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
       size: 'pill',
       loading: runningName === name && openPanel === null,
       disabled: isOffline || (runningName !== null && runningName !== name),
-      style: styles.button,
     }) as const;
   const panelProps = {
     subtitle: describeUp(up),
@@ -71,7 +69,7 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
   return (
     <>
       {!!errorMessage && openPanel === null && <Banner tone="danger" title={errorMessage} />}
-      <View style={styles.buttons}>
+      <PillButtonRow>
         {up.needs_manager && (
           <Button
             {...getButtonProps('offerAgain')}
@@ -92,7 +90,7 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
         )}
         {isWaiting && <Button {...getButtonProps('markLeft')} icon="exit-run" onPress={() => showPanel('markLeft')} />}
         <Button {...getButtonProps('cancel')} icon="cancel" color="danger" onPress={() => showPanel('cancel')} />
-      </View>
+      </PillButtonRow>
       {openPanel === 'reassign' && <ReassignPanel up={up} board={board} onClose={() => showPanel(null)} />}
       {openPanel === 'markLeft' && (
         <ConfirmPanel
@@ -118,8 +116,3 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

@@ -1,6 +1,12 @@
 import { ManagerAlert } from '@/components/ManagerAlert/ManagerAlert';
+import { ActivityScreen } from '@/screens/Activity/ActivityScreen';
 import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
+import { FloorDisplayScreen } from '@/screens/FloorDisplay/FloorDisplayScreen';
 import { LogCustomerScreen } from '@/screens/LogCustomer/LogCustomerScreen';
+import { MyResultsScreen } from '@/screens/RepDetail/MyResultsScreen';
+import { RepDetailScreen } from '@/screens/RepDetail/RepDetailScreen';
+import { UpDetailScreen } from '@/screens/UpDetail/UpDetailScreen';
+import { VisitsScreen } from '@/screens/Visits/VisitsScreen';
 
 import { MANAGER_ROLES, OPERATOR_ROLES, type FeatureRoutes } from '../routeDefinition';
 
@@ -13,7 +19,7 @@ export type FloorTabParams = {
 export type FloorStackParams = {
   RepDetail: { repId: string };
   Activity: { repId?: string } | undefined;
-  Visits: { filter?: 'pending' } | undefined;
+  Visits: { filter?: 'day' | 'pending' | 'search' } | undefined;
   UpDetail: { upId: string };
   FloorDisplay: undefined;
 };
@@ -34,14 +40,40 @@ export const floorRoutes: FeatureRoutes<FloorTabParams, FloorStackParams> = {
       roles: OPERATOR_ROLES,
       component: LogCustomerScreen,
     },
-    MyResults: { path: 'my-results', titleKey: 'navigation.myResults', icon: 'chart-line', roles: ['rep'] },
+    MyResults: {
+      path: 'my-results',
+      titleKey: 'navigation.myResults',
+      icon: 'chart-line',
+      roles: ['rep'],
+      component: MyResultsScreen,
+    },
   },
   screens: {
-    RepDetail: { path: 'reps/:repId', titleKey: 'navigation.repDetail', roles: MANAGER_ROLES },
-    Activity: { path: 'activity', titleKey: 'navigation.activity', roles: ['rep', ...MANAGER_ROLES] },
-    Visits: { path: 'visits', titleKey: 'floor.visits.title', roles: MANAGER_ROLES },
-    UpDetail: { path: 'visits/:upId', titleKey: 'navigation.upDetail', roles: ['rep', ...MANAGER_ROLES] },
-    FloorDisplay: { path: 'display', titleKey: 'navigation.floorDisplay', roles: ['display'] },
+    RepDetail: {
+      path: 'reps/:repId',
+      titleKey: 'navigation.repDetail',
+      roles: MANAGER_ROLES,
+      component: RepDetailScreen,
+    },
+    Activity: {
+      path: 'activity',
+      titleKey: 'navigation.activity',
+      roles: ['rep', ...MANAGER_ROLES],
+      component: ActivityScreen,
+    },
+    Visits: { path: 'visits', titleKey: 'floor.visits.title', roles: MANAGER_ROLES, component: VisitsScreen },
+    UpDetail: {
+      path: 'visits/:upId',
+      titleKey: 'navigation.upDetail',
+      roles: ['rep', ...MANAGER_ROLES],
+      component: UpDetailScreen,
+    },
+    FloorDisplay: {
+      path: 'display',
+      titleKey: 'navigation.floorDisplay',
+      roles: ['display'],
+      component: FloorDisplayScreen,
+    },
   },
   banner: { roles: OPERATOR_ROLES, component: ManagerAlert },
 };

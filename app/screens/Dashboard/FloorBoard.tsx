@@ -6,6 +6,7 @@ import type { RepState } from '@/api/generated';
 import { Card } from '@/components/Card/Card';
 import { Columns } from '@/components/Columns/Columns';
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
+import { TodayTrafficCard } from '@/components/TodayTrafficCard/TodayTrafficCard';
 import { useCanOperateFloor } from '@/hooks/useCanOperateFloor';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -57,6 +58,13 @@ export function FloorBoard(props: Omit<ComponentProps<typeof QueueSection>, 'con
       <>
         {renderGroups('with_customer', 'awaiting_outcome')}
         {isCompact && renderGroups('break', 'off')}
+        {!isCompact && (
+          <TodayTrafficCard
+            storeId={board.store_id}
+            businessDate={board.business_date}
+            refreshKey={Object.values(board.visit_type_counts).join()}
+          />
+        )}
         {!isWide && <FloorLinks board={board} />}
       </>
       {isWide && (

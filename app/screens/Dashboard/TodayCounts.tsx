@@ -39,9 +39,8 @@ export function TodayCounts({ board: { visit_type_counts, results } }: { board: 
         <MetricTile
           icon="crosshairs"
           tone="info"
-          label={t('floor.dashboard.closing')}
+          label={t('floor.dashboard.closing', { sold: results.sold_count, total: results.outcome_count })}
           value={formatPercentage(results.closing_percentage)}
-          detail={t('floor.repDetail.soldOfTotal', { sold: results.sold_count, total: results.outcome_count })}
         />
       )}
     </MetricTileRow>

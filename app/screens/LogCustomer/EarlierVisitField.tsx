@@ -29,7 +29,7 @@ function VisitSearch({ store, onChange }: Pick<EarlierVisitFieldProps, 'store' |
   const query = useListUpPagesInfiniteQuery({ store: store.id, acceptedOnly: true, search });
   return (
     <>
-      <SearchField label={t('floor.visits.search')} value={text} onChangeText={setText} />
+      <SearchField label={t('floor.visits.searchLabel')} value={text} onChangeText={setText} />
       <PagedList
         query={query}
         renderItem={(up) => (
@@ -44,8 +44,8 @@ function VisitSearch({ store, onChange }: Pick<EarlierVisitFieldProps, 'store' |
         emptyMessage={
           <EmptyMessage
             icon="account-search"
-            title={t(search ? 'common.selection.noMatchesTitle' : 'floor.visits.emptyTitle')}
-            message={t(search ? 'common.selection.noMatchesMessage' : 'floor.visits.emptyHistory')}
+            title={t('floor.visits.search.emptyTitle')}
+            message={t('floor.visits.search.emptyMessage')}
           />
         }
       />
