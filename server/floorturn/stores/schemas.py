@@ -2,7 +2,7 @@ from datetime import time
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from floorturn.models import QuestionType
 from floorturn.report_setting_types import ReportRecipients, SendTime
@@ -22,7 +22,7 @@ MAX_QUESTION_COUNT = 100
 
 ScopeIds = Annotated[list[UUID], Field(max_length=500)]
 Options = Annotated[list[Name], Field(max_length=MAX_OPTION_COUNT)]
-SoldValue = Annotated[Line | None, EmptyAsNone]
+SoldValue = Annotated[Annotated[Line, StringConstraints(max_length=80)] | None, EmptyAsNone]
 
 
 class RegionWrite(RequestSchema):

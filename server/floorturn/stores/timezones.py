@@ -4,7 +4,7 @@ import csv
 from importlib.resources import files
 from typing import Annotated
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, StringConstraints
 
 from floorturn.schema_types import ResponseSchema
 
@@ -43,4 +43,4 @@ def validate_timezone(name: str) -> str:
     return name
 
 
-Timezone = Annotated[str, AfterValidator(validate_timezone)]
+Timezone = Annotated[str, StringConstraints(max_length=64), AfterValidator(validate_timezone)]

@@ -24,7 +24,7 @@ async def create_user(body: UserCreate, manager: FloorManager, unit: RequestUnit
     return credentials
 
 
-@router.patch("/users/{user_id}", tags=["board"])
+@router.patch("/users/{user_id}", tags=["auth", "board"])
 async def update_user(user_id: UUID, body: UserUpdate, manager: FloorManager, unit: RequestUnit) -> UserRead:
     user = await service.update_user(unit, manager, user_id, body)
     await unit.commit()
