@@ -35,7 +35,10 @@ class EventKind(StrEnum):
 
 class QueueEvent(Base, kw_only=True):
     __tablename__ = "queue_events"
-    __table_args__ = (Index(None, "store_id", "business_date", "sequence"),)
+    __table_args__ = (
+        Index(None, "store_id", "business_date", "sequence"),
+        Index(None, "store_id", "rep_id", "business_date", "sequence"),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default_factory=uuid4)
     # Orders the events of one transaction, which share `at`.

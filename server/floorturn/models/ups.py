@@ -45,11 +45,20 @@ class Up(Base, kw_only=True):
         Index("ix_ups_open", "store_id", postgresql_where=text("state IN ('unassigned', 'pending', 'accepted')")),
         Index("ix_ups_pending_deadline", "accept_deadline_at", postgresql_where=text("state = 'pending'")),
         Index("ix_ups_pending_outcome", "store_id", "assigned_rep_id", postgresql_where=text("state = 'finished'")),
+        Index("ix_ups_rep_history", "store_id", "assigned_rep_id", "business_date", "created_at", "id"),
         Index(
             "ix_ups_results",
             "store_id",
             "business_date",
-            postgresql_include=["assigned_rep_id", "visit_type", "state", "is_sold", "arrival_hour"],
+            postgresql_include=[
+                "assigned_rep_id",
+                "visit_type",
+                "state",
+                "is_sold",
+                "arrival_hour",
+                "assigned_at",
+                "accepted_at",
+            ],
         ),
     )
 
