@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { BoardRead, BoardRepRead, UpRead } from '@/api/generated';
+import type { AnswerRead, BoardRead, BoardRepRead, UpRead } from '@/api/generated';
 import type { Tone } from '@/config/colors';
 
 import { formatDuration } from './formatDuration';
@@ -15,6 +15,16 @@ const UP_STATE_TONES: Record<UpRead['state'], Tone> = {
   unserved: 'warning',
 };
 
+/** Why a reserved up waits, by its rep's state. An available rep is passed over only for a pending outcome. */
+const WAIT_CAUSES = {
+  available: 'outcomeNeeded',
+  awaiting_outcome: 'outcomeNeeded',
+  pending_accept: 'busy',
+  with_customer: 'busy',
+  break: 'break',
+  off: 'off',
+} as const;
+
 export function findRep(board: BoardRead | undefined, repId: string | null | undefined): BoardRepRead | undefined {
   return board?.reps.find((rep) => rep.user_id === repId);
 }
@@ -23,10 +33,18 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
-export function getUpStatus({ state, is_sold }: UpRead): { label: string; tone: Tone } {
-  return state === 'outcome_logged' && is_sold
+/** A logged outcome is labeled with the chosen result, such as "Coming back", where the up has its answers. */
+export function getUpStatus(up: UpRead & { answers?: AnswerRead[] }): { label: string; tone: Tone } {
+  if (up.state !== 'outcome_logged') {
+    return { label: t(`floor.upStatus.${up.state}`), tone: UP_STATE_TONES[up.state] };
+  }
+  const resultQuestion = up.question_snapshot.find(
+    (question) => question.counts_as_sold_value !== null && question.type === 'single_choice',
+  );
+  const result = up.answers?.find((answer) => answer.question_id === resultQuestion?.id)?.value;
+  return up.is_sold
     ? { label: t('floor.upStatus.sold'), tone: 'success' }
-    : { label: t(`floor.upStatus.${state}`), tone: UP_STATE_TONES[state] };
+    : { label: result ?? t('floor.upStatus.outcome_logged'), tone: UP_STATE_TONES.outcome_logged };
 }
 
 export function getTimeWithCustomer({ accepted_at, finished_at }: UpRead): string | null {
@@ -54,6 +72,5 @@ export function describeWaitCause(up: UpRead, board: BoardRead | undefined): str
   if (!rep) {
     return t('floor.waiting.noRep');
   }
-  const state = t(rep.is_blocked ? 'floor.rep.outcomeNeeded' : `common.repState.${rep.state}`);
-  return t('floor.waiting.reserved', { name: rep.display_name, state: state.toLowerCase() });
+  return t(`floor.waiting.reserved.${WAIT_CAUSES[rep.state]}`, { name: rep.display_name });
 }

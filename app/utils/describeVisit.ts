@@ -2,11 +2,9 @@ import { t } from 'i18next';
 
 import type { UpRead } from '@/api/generated';
 
-import { formatDuration } from './formatDuration';
+import { getTimeWithCustomer, joinDetails } from './describeUp';
 
 /** Returns, for example, "The Hendersons · Walk-in · 24 min". */
-export function describeVisit({ customer_label, visit_type, accepted_at, finished_at }: UpRead): string {
-  const duration =
-    accepted_at && finished_at && formatDuration((Date.parse(finished_at) - Date.parse(accepted_at)) / 1000);
-  return [customer_label, t(`common.visitType.${visit_type}`), duration].filter(Boolean).join(' · ');
+export function describeVisit(up: UpRead): string {
+  return joinDetails(up.customer_label, t(`common.visitType.${up.visit_type}`), getTimeWithCustomer(up));
 }

@@ -51,10 +51,3 @@ export function formatCalendarDate(date: string, format: DateFormat = 'date'): s
 export function formatTimeOfDay(time: string): string {
   return formatTimestamp(`2000-01-01T${time}Z`, 'UTC');
 }
-
-/** Returns the 'YYYY-MM-DD' date `dayCount` days after `date`. */
-export function addCalendarDays(date: string, dayCount: number): string {
-  const result = new Date(`${date}T00:00:00Z`);
-  result.setUTCDate(result.getUTCDate() + dayCount);
-  return result.toISOString().slice(0, 10);
-}

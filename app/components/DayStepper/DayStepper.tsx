@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/DateField/DateField';
 import { IconButton } from '@/components/IconButton/IconButton';
 import { spacing } from '@/config/layout';
-import { addCalendarDays } from '@/utils/formatDate';
+import { addCalendarDays } from '@/utils/reportPeriod';
 
 interface DayStepperProps {
   /** 'YYYY-MM-DD'. Null follows `today`, also across midnight. */

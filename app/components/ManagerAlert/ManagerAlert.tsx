@@ -14,12 +14,19 @@ import { WaitingCustomersPanel } from '@/components/WaitingCustomersPanel/Waitin
 import { spacing } from '@/config/layout';
 import { createStyles } from '@/config/theme';
 import { showBackgroundNotification } from '@/device/notifications';
-import { loopSound } from '@/device/sound';
+import { playSound } from '@/device/sound';
 import { vibrateOnce } from '@/device/vibration';
 import { useBoard } from '@/hooks/useBoard';
 import { useSelectedStore } from '@/hooks/useSelectedStore';
 import { joinDetails } from '@/utils/describeUp';
 import { formatDuration } from '@/utils/formatDuration';
+
+const ALERT_REPEAT_INTERVAL_MS = 10_000;
+
+function playAlert(): void {
+  playSound('upAlert');
+  vibrateOnce();
+}
 
 interface AlertBarProps {
   /** Oldest first. */
@@ -48,11 +55,12 @@ function AlertBar({ ups, oldestUp, isLive, onReview }: AlertBarProps): ReactElem
     if (!isSounding) {
       return undefined;
     }
-    vibrateOnce();
-    const stopSound = loopSound('upAlert');
+    playAlert();
+    // A repeat, unlike a loop, also starts to sound in a reloaded browser tab once it has had a user gesture.
+    const interval = setInterval(playAlert, ALERT_REPEAT_INTERVAL_MS);
     const closeNotification = showBackgroundNotification?.({ title, body: message, tag: 'manager-alert' });
     return () => {
-      stopSound();
+      clearInterval(interval);
       closeNotification?.();
     };
   }, [isSounding, message, title]);

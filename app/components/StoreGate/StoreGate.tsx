@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { StoreRead } from '@/api/generated';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
-import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
+import { StoreFallback } from '@/components/StoreFallback/StoreFallback';
 import { useSelectedStore } from '@/hooks/useSelectedStore';
 
 interface StoreGateProps {
@@ -14,14 +14,14 @@ interface StoreGateProps {
 
 /** Renders a screen for the selected store, or the loading, error or no-store state in its place. */
 export function StoreGate({ title, onBack, children }: StoreGateProps): ReactElement {
-  const { store, isLoading, error, refetch } = useSelectedStore();
+  const { store, refetch } = useSelectedStore();
   if (store) {
     return children(store);
   }
   return (
     <Screen onRefresh={refetch}>
       <PageHeader title={title} onBack={onBack} />
-      {(isLoading || !!error) && <QueryFallback query={{ error, refetch }} />}
+      <StoreFallback />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PickerPill } from '@/components/PickerPill/PickerPill';
 import { useSelectedStore } from '@/hooks/useSelectedStore';
+import { toStoreOption } from '@/utils/describeStore';
 
 /** Renders nothing for a user with one store. */
 export function StorePicker(): ReactElement | null {
@@ -14,12 +15,7 @@ export function StorePicker(): ReactElement | null {
   return (
     <PickerPill
       title={t('floor.store')}
-      options={stores.map(({ id, name, region_name }) => ({
-        value: id,
-        label: name,
-        hint: region_name ?? undefined,
-        icon: 'store',
-      }))}
+      options={stores.map(toStoreOption)}
       value={store?.id}
       onChange={selectStore}
     />

@@ -62,7 +62,7 @@ export function FloorBoard(props: Omit<ComponentProps<typeof QueueSection>, 'con
           <TodayTrafficCard
             storeId={board.store_id}
             businessDate={board.business_date}
-            refreshKey={Object.values(board.visit_type_counts).join()}
+            refreshKey={board.results?.traffic_count ?? 0}
           />
         )}
         {!isWide && <FloorLinks board={board} />}

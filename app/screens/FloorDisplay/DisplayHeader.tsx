@@ -40,7 +40,6 @@ export function DisplayHeader({ store }: { store: StoreRead | undefined }): Reac
       </DisplayText>
       {isSoundLocked && (
         <Button
-          variant="secondary"
           size="pill"
           icon="volume-high"
           label={t('display.enableSound')}

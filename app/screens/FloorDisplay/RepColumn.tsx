@@ -75,7 +75,8 @@ export function RepColumn({ title, reps, emptyMessage, isQueue = false }: RepCol
         </DisplayText>
       </View>
       <View
-        testID={`${title} list`}
+        role="group"
+        aria-label={title}
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         style={[styles.list, { gap: ROW_GAP * scale }]}
       >

@@ -12,7 +12,16 @@ import { findRep } from '@/utils/describeUp';
 import { DisplayText } from './DisplayText';
 import { useDisplayScale } from './useDisplayScale';
 
-const LONG_NAME_LENGTH = 22;
+const MAX_FONT_SIZE = 140;
+/** The characters that fit on one line of the card at `MAX_FONT_SIZE`. */
+const LINE_LENGTH = 8;
+const MIN_FONT_SIZE = 56;
+
+/** Shrinks the text until its longest word fits on a line, and all of it on about two. */
+function getHeadlineSize(text: string): number {
+  const requiredLength = Math.max(text.length / 2, ...text.split(' ').map((word) => word.length));
+  return Math.max(MIN_FONT_SIZE, MAX_FONT_SIZE * Math.min(1, LINE_LENGTH / requiredLength));
+}
 
 /** Who is up, in the primary fill; otherwise who is next, in its tint. */
 export function TurnCard({ board }: { board: BoardRead }): ReactElement {
@@ -21,14 +30,14 @@ export function TurnCard({ board }: { board: BoardRead }): ReactElement {
   const { scale } = useDisplayScale();
   const [offeredRep, ...otherOfferedReps] = board.reps.filter((rep) => rep.state === 'pending_accept');
   const nextRep = findRep(board, board.next_rep_id);
-  const name = (offeredRep ?? nextRep)?.display_name;
   const isFloorEmpty = board.reps.every((rep) => rep.state === 'off');
+  const headline = (offeredRep ?? nextRep)?.display_name ?? t(isFloorEmpty ? 'display.noReps' : 'display.noFreeRep');
   const backgroundColor = offeredRep ? colors.primaryFill : nextRep ? tones.primary.tint : colors.surface;
   const accentColor = offeredRep ? 'onFill' : nextRep ? 'primary' : 'secondaryText';
 
   return (
     <View role="status" style={[styles.card, { backgroundColor, borderRadius: 32 * scale, padding: 48 * scale }]}>
-      <FadeIn key={`${offeredRep?.user_id} ${name}`} style={[styles.content, { gap: 12 * scale }]}>
+      <FadeIn key={`${offeredRep?.user_id} ${headline}`} style={[styles.content, { gap: 12 * scale }]}>
         <View style={[styles.overline, { gap: 16 * scale }]}>
           <Icon name={offeredRep ? 'bell-ring' : 'rotate-right'} size={56 * scale} color={accentColor} />
           <DisplayText size={52} variant="title" color={accentColor}>
@@ -36,12 +45,12 @@ export function TurnCard({ board }: { board: BoardRead }): ReactElement {
           </DisplayText>
         </View>
         <DisplayText
-          size={name && name.length <= LONG_NAME_LENGTH ? 140 : 96}
+          size={getHeadlineSize(headline)}
           variant="title"
           color={offeredRep ? 'onFill' : 'text'}
-          numberOfLines={2}
+          numberOfLines={3}
         >
-          {name ?? t(isFloorEmpty ? 'display.noReps' : 'display.noFreeRep')}
+          {headline}
         </DisplayText>
         {!!offeredRep?.accept_deadline_at && (
           <>

@@ -10,6 +10,7 @@ import { SelectField } from '@/components/SelectField/SelectField';
 import { TextField } from '@/components/TextField/TextField';
 import { VISIT_TYPES } from '@/config/appearance';
 import { spacing } from '@/config/layout';
+import { unlockAudio } from '@/device/sound';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { buildRepOptionsByName } from '@/utils/describeRep';
 import { findRep } from '@/utils/describeUp';
@@ -58,6 +59,8 @@ export function CustomerForm({ store, board, header, onSaved, onStartOver }: Cus
     if (isRepMissing || isLocked || isOffline) {
       return;
     }
+    // Lets a browser sound the manager alert if no rep accepts this customer.
+    unlockAudio();
     void saveCustomer({
       store_id: store.id,
       visit_type: visitType,

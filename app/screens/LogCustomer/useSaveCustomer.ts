@@ -6,9 +6,8 @@ import { useCreateUpMutation, type UpCreate, type UpRead } from '@/api/generated
 
 export type CustomerInput = Omit<UpCreate, 'id'>;
 
-function isRefusal({ status }: ApiError): boolean {
-  return status !== null && status < 500;
-}
+/** The statuses that prove that the server holds no up for the request. */
+const REFUSAL_STATUSES: readonly (number | null)[] = [403, 404, 409, 422];
 
 /**
  * An id belongs to one request body. After a failure that leaves the result unknown, that body is kept as
@@ -28,7 +27,7 @@ export function useSaveCustomer(onSaved: (up: UpRead) => void) {
     }
     const apiError = getApiError(result.error);
     setError(apiError);
-    setUnconfirmedRequest(isRefusal(apiError) ? null : upCreate);
+    setUnconfirmedRequest(REFUSAL_STATUSES.includes(apiError.status) ? null : upCreate);
   };
 
   return {
