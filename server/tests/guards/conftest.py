@@ -51,7 +51,7 @@ async def production_server(app, database_url, tmp_path):
 
 
 @pytest.fixture
-def set_database_availability(app, database_url):
+async def set_database_availability(client, database_url):
     """Closes the test database's connections and refuses new ones, or accepts them again."""
     database_name = make_url(database_url).database
 
@@ -65,3 +65,4 @@ def set_database_availability(app, database_url):
 
     yield set_availability
     set_availability(True)
+    await client.get("/health/ready")  # Discards the pool's terminated connections.

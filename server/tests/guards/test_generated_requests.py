@@ -6,13 +6,15 @@ from random import Random
 from urllib.parse import quote, urlencode
 from uuid import uuid4
 
+import hypothesis
 import pytest
-from hypothesis import HealthCheck, Phase, given, settings
+from hypothesis import HealthCheck, Phase, given
 from hypothesis import strategies as st
 from hypothesis_jsonschema import from_schema
 
 from floorturn.models import Role
 from tests.guards.openapi import OPERATIONS, iterate_subschemas
+from tests.support.api_user import read_json
 
 EDGE_VALUES = [
     *["", " ", "\x00", "a\x00b", "\ud800", "a\r\nb", "%_\\", "=1+1", "'\"<>", "\u0130\u00df" * 40, "x" * 5000, "../.."],
@@ -20,12 +22,23 @@ EDGE_VALUES = [
     *["0001-01-01", "9999-12-31", "2000-01-01", "2100-01-01", "2027-02-30", "24:00", "07:00+23:59"],
     *[None, True, [], [None], {}, {"\ud800": "\ud800"}, "00000000-0000-0000-0000-000000000000"],
 ]
-# Random values of these formats would rarely get past validation.
+# Random values of these formats and fields would rarely get past validation.
 VALUES_BY_FORMAT = {
     "date": ["2027-01-13", "2027-01-13", "2027-01-01", "2027-01-31", "2026-11-01"],
     "time": ["07:00", "23:59"],
     "email": ["dana@example.com", "Zoë@exämple.com"],
 }
+VALUES_BY_FIELD_NAME = {
+    "timezone": ["America/Chicago", "Pacific/Kiritimati"],
+    "value": ["Sold", "yes"],
+    "file": ["Name,Login or e-mail,Role,Stores\nDana Cole,dana@example.com,rep,Northgate Motors\n"],
+}
+
+
+@pytest.fixture
+def settings(settings):
+    """No worker would take the requested reports off a Redis queue."""
+    return settings.model_copy(update={"redis_url": "memory://"})
 
 
 @pytest.fixture
@@ -34,7 +47,9 @@ async def scenario(factory):
     organization = await factory.create_organization()
     region = await factory.create_region(organization)
     floor = await factory.create_floor(organization, "ABCD", region=region)
-    admin = await factory.create_user(organization, Role.CORPORATE)
+    admin = await factory.create_user(organization, Role.CORPORATE, email="avery@example.com")
+    report = {"scope": "store", "scope_id": floor.store_id, "period": "day", "from": "2027-01-12", "to": "2027-01-12"}
+    report_run = read_json(await admin.post("/reports/send", report))
     await floor.check_in(*"ABCD")
     ups = [
         await floor.create_finished_up(),
@@ -51,6 +66,7 @@ async def scenario(factory):
         "rep": rep_ids,
         "user": rep_ids,
         "up_id": up_ids,
+        "run_id": [report_run["id"]],
         "question": [question["id"] for question in reversed(ups[0]["question_snapshot"])],
         "": [str(uuid4()), *up_ids, *rep_ids],
     }
@@ -64,8 +80,10 @@ def build_request_strategy(operation, ids_by_word):
             subschema["enum"] = next(ids for word, ids in ids_by_word.items() if word in name)
         elif subschema.get("format") in VALUES_BY_FORMAT:
             subschema["enum"] = VALUES_BY_FORMAT[subschema.pop("format")]
-        elif name == "timezone" and subschema.get("type") == "string":
-            subschema["enum"] = ["America/Chicago", "Pacific/Kiritimati"]
+        elif name in VALUES_BY_FIELD_NAME and subschema.get("type") == "string":
+            subschema["enum"] = VALUES_BY_FIELD_NAME[name]
+        elif subschema.get("type") == "array":
+            subschema["maxItems"] = 2
     return from_schema(schema)
 
 
@@ -101,7 +119,7 @@ async def test_generated_request_gets_no_server_error(operation, scenario):
     random = Random(str(operation))
     requests = []
 
-    @settings(
+    @hypothesis.settings(
         max_examples=12,
         derandomize=True,
         deadline=None,
