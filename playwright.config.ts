@@ -17,6 +17,12 @@ const SYSTEM_CHROMIUM_PATHS = (process.env.PATH ?? '')
 
 const serverOptions = { cwd: SERVER_DIRECTORY, env: SERVER_ENVIRONMENT, timeout: 120_000 };
 
+export const INBOX_SERVER = {
+  name: 'inbox',
+  command: `npx maildev --ip 127.0.0.1 --web-ip 127.0.0.1 --smtp ${SMTP_PORT} --web ${INBOX_PORT} --silent`,
+  port: INBOX_PORT,
+};
+
 const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
   {
     name: 'api',
@@ -26,11 +32,7 @@ const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
     url: `${BASE_URL}/health/ready`,
     ...serverOptions,
   },
-  {
-    name: 'inbox',
-    command: `npx maildev --ip 127.0.0.1 --web-ip 127.0.0.1 --smtp ${SMTP_PORT} --web ${INBOX_PORT} --silent`,
-    port: INBOX_PORT,
-  },
+  INBOX_SERVER,
   {
     name: 'worker',
     command: '.venv/bin/celery --quiet -A dev.worker worker --pool solo --loglevel error',
