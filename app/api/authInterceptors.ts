@@ -6,6 +6,8 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     /** The session whose access token the request carried. */
     session?: SessionRead;
+    /** Sent in place of the current session's token, and never refreshed. */
+    accessToken?: string;
     isRetry?: boolean;
   }
 }
@@ -54,7 +56,9 @@ export function addAuthInterceptors(client: AxiosInstance, handlers: SessionHand
   client.interceptors.request.use(
     (config) => {
       const session = getSession();
-      if (session && !PUBLIC_PATHS.includes(config.url ?? '')) {
+      if (config.accessToken) {
+ config.headers.setAuthorization(`Bearer ${config.accessToken}`);
+ } else if (session && !PUBLIC_PATHS.includes(config.url ?? '')) {
         config.session = session;
         config.headers.setAuthorization(`Bearer ${session.access_token}`);
       }

@@ -33,6 +33,9 @@ export function unlockAudio(): void {
   }
 }
 
+// A rep who reloads the page, or whom a manager checks in, never presses Check in.
+document.addEventListener('click', unlockAudio, { once: true, capture: true });
+
 export function playSound(soundName: SoundName): void {
   startPlayback(soundName, false);
 }

@@ -12,6 +12,7 @@ import type { Theme } from '@/config/colors';
 import { useTheme } from '@/config/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLayout } from '@/hooks/useLayout';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
 
 import { navigationRef } from './navigationRef';
 import { createLinking, getRoleRoutes } from './routes';
@@ -45,6 +46,8 @@ export function SignedInApp(): ReactElement {
   // These subscriptions keep the stored user and store list current.
   useGetCurrentUserQuery();
   useListStoresQuery();
+
+  usePushRegistration();
 
   return (
     <GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { addListener, isAnyOf } from '@reduxjs/toolkit';
 
 import type { ApiContext } from '@/api/baseApi';
 import { openBoardSocket } from '@/api/boardSocket';
+import { getApiError } from '@/api/errors';
 import { api } from '@/api/generated';
 
 import { selectSession } from './authSlice';
@@ -25,6 +26,14 @@ export const boardEndpoint = api.enhanceEndpoints({
   endpoints: {
     getBoard: {
       keepUnusedDataFor: 0,
+      async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
+        await queryFulfilled.catch(({ error }: { error: unknown }) => {
+          // The user has lost access to this store, so the store list is out of date.
+          if (getApiError(error).status === 404) {
+            dispatch(api.util.invalidateTags(['stores']));
+          }
+        });
+      },
       async onCacheEntryAdded({ store: storeId }, lifecycle) {
         const dispatch = lifecycle.dispatch as AppDispatch;
         let isRemoved = false;

@@ -11,12 +11,11 @@ import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { ElapsedTime } from '@/components/ElapsedTime/ElapsedTime';
-import { ErrorMessage } from '@/components/ErrorMessage/ErrorMessage';
 import { IconButton } from '@/components/IconButton/IconButton';
-import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
+import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
-import { Skeleton } from '@/components/Skeleton/Skeleton';
+import { StaleDataBanner } from '@/components/StaleDataBanner/StaleDataBanner';
 import { showToast } from '@/components/Toast/showToast';
 import { VISIT_TYPE_APPEARANCE } from '@/config/appearance';
 import { radius, spacing } from '@/config/layout';
@@ -51,7 +50,8 @@ export function InVisitScreen({ navigation, route }: StackScreenProps<'InVisit'>
   const { upId } = route.params;
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
-  const { board, acceptedUp, isLive, error, lastUpdatedAt, refetch } = useRepFloor();
+  const floor = useRepFloor();
+  const { board, acceptedUp, isLive, refetch } = floor;
   const [finishUp, finishRequest] = useFinishUpMutation();
   const up = acceptedUp?.id === upId ? acceptedUp : undefined;
   const isFinished = !!board?.pending_outcomes.some(({ id }) => id === upId);
@@ -95,20 +95,13 @@ export function InVisitScreen({ navigation, route }: StackScreenProps<'InVisit'>
           />
         }
       />
-      {isOffline && <OfflineBanner lastUpdatedAt={lastUpdatedAt} />}
+      <StaleDataBanner feed={floor} />
       {up?.accepted_at ? (
         <>
           <TimerCard up={up} since={up.accepted_at} />
           <VisitDetailsFields up={up} />
         </>
-      ) : error ? (
-        <ErrorMessage message={getErrorMessage(error)} onRetry={refetch} />
-      ) : (
-        <>
-          <Skeleton height={184} />
-          <Skeleton count={2} />
-        </>
-      )}
+      ) : (<QueryFallback query={floor} />)}
     </Screen>
   );
 }

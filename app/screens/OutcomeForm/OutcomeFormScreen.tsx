@@ -3,11 +3,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/api/errors';
 import { useGetUpQuery, type UpRead } from '@/api/generated';
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
-import { ErrorMessage } from '@/components/ErrorMessage/ErrorMessage';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
+import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
 import { Skeleton } from '@/components/Skeleton/Skeleton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -47,8 +46,8 @@ function OutcomeLoader({ upId, onClose }: { upId: string; onClose: () => void })
   // Keeps the form on screen while its own submission takes the up off the board.
   const [submittedUp, setSubmittedUp] = useState<UpRead>();
   const localUp = submittedUp ?? board?.pending_outcomes.find(({ id }) => id === upId) ?? outboxOutcome?.up;
-  const { currentData: fetchedUp, error, refetch } = useGetUpQuery(localUp ? skipToken : { upId });
-  const up = localUp ?? fetchedUp;
+  const upQuery = useGetUpQuery(localUp ? skipToken : { upId });
+  const up = localUp ?? upQuery.currentData;
   const isQueued = outboxOutcome && !outboxOutcome.refusal && !submittedUp;
   const closedReason = isQueued ? 'queued' : up && getClosedReason(up);
 
@@ -65,10 +64,7 @@ function OutcomeLoader({ upId, onClose }: { upId: string; onClose: () => void })
           message={t(`rep.outcome.closed.${closedReason}.message`)}
           action={{ label: t('common.done'), onPress: onClose }}
         />
-      ) : error ? (
-        <ErrorMessage message={getErrorMessage(error)} onRetry={refetch} />
-      ) : (
-        <Skeleton height={84} count={4} />
+      ) : (<QueryFallback query={upQuery} skeleton={<Skeleton height={84} count={4} />} />
       )}
     </Screen>
   );

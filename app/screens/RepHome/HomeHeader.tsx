@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BoardRepRead } from '@/api/generated';
 import { Badge } from '@/components/Badge/Badge';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
-import { PickerPill } from '@/components/PickerPill/PickerPill';
+import { StorePicker } from '@/components/StorePicker/StorePicker';
 import { REP_STATE_APPEARANCE } from '@/config/appearance';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { RepFloor } from '@/hooks/useRepFloor';
@@ -22,7 +22,7 @@ function StateBadge({ rep }: { rep: BoardRepRead }): ReactElement {
 export function HomeHeader({ floor: { rep } }: { floor: RepFloor }): ReactElement {
   const { t } = useTranslation();
   const [firstName] = useCurrentUser().display_name.split(' ');
-  const { store, stores, selectStore } = useSelectedStore();
+  const { store, stores } = useSelectedStore();
   // A rep is checked in at one store at a time.
   const canChangeStore = stores.length > 1 && (!rep || rep.state === 'off');
 
@@ -30,18 +30,7 @@ export function HomeHeader({ floor: { rep } }: { floor: RepFloor }): ReactElemen
     <PageHeader
       title={t('rep.home.greeting', { name: firstName })}
       subtitle={store?.name}
-      actions={
-        store && canChangeStore ? (
-          <PickerPill
-            title={t('rep.home.store')}
-            options={stores.map(({ id, name }) => ({ value: id, label: name }))}
-            value={store.id}
-            onChange={selectStore}
-          />
-        ) : (
-          rep && <StateBadge rep={rep} />
-        )
-      }
+      actions={canChangeStore ? <StorePicker /> : rep && <StateBadge rep={rep} />}
     />
   );
 }

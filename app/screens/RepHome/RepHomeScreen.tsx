@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import { Banner } from '@/components/Banner/Banner';
 import { Columns } from '@/components/Columns/Columns';
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { ErrorMessage } from '@/components/ErrorMessage/ErrorMessage';
-import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
 import { PendingUpCard } from '@/components/PendingUpCard/PendingUpCard';
 import { Screen } from '@/components/Screen/Screen';
 import { Skeleton } from '@/components/Skeleton/Skeleton';
-import { useIsOffline } from '@/hooks/useIsOffline';
+import { StaleDataBanner } from '@/components/StaleDataBanner/StaleDataBanner';
 import { useLayout } from '@/hooks/useLayout';
 import { useRepFloor } from '@/hooks/useRepFloor';
 import { useSelectedStore } from '@/hooks/useSelectedStore';
@@ -55,9 +53,7 @@ function MissingBoard({ boardError, onRetry }: { boardError: unknown; onRetry: (
 }
 
 export function RepHomeScreen(): ReactElement {
-  const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const isOffline = useIsOffline();
   const { refetch: refetchStores } = useSelectedStore();
   const floor = useRepFloor();
   const notifications = useNotificationPermission();
@@ -79,15 +75,7 @@ export function RepHomeScreen(): ReactElement {
   return (
     <Screen footer={isCompact && actions} onRefresh={refresh} scrollRef={scrollRef}>
       <HomeHeader floor={floor} />
-      {isOffline && <OfflineBanner lastUpdatedAt={floor.lastUpdatedAt} />}
-      {!isOffline && !!board && !!error && (
-        <Banner
-          tone="warning"
-          title={t('rep.home.refreshFailed')}
-          message={getErrorMessage(error)}
-          action={{ label: t('common.retry'), onPress: floor.refetch }}
-        />
-      )}
+      <StaleDataBanner feed={floor} />
       {board && rep ? (
         <Columns>
           <>
