@@ -48,7 +48,7 @@ function settleRequest(config: InternalAxiosRequestConfig, { status, data, heade
     config,
     status,
     statusText: '',
-    data: JSON.stringify(data),
+    data: JSON.stringify(data) ?? '',
     headers: { [SERVER_TIME_HEADER]: new Date().toISOString(), ...headers },
   };
   if (!config.validateStatus?.(status)) {
