@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from floorturn.auth.passwords import PasswordHasher
 from floorturn.clock import Clock
@@ -23,6 +23,7 @@ class AppContext:
     settings: Settings
     clock: Clock
     session_factory: SessionFactory
+    poll_engine: AsyncEngine
     password_hasher: PasswordHasher
     push_dispatcher: PushDispatcher
 

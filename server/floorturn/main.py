@@ -15,7 +15,7 @@ from floorturn.board.listener import BoardListener
 from floorturn.clock import Clock, get_utc_now
 from floorturn.config import Settings
 from floorturn.context import AppContext
-from floorturn.database import create_database_engine, create_session_factory
+from floorturn.database import create_database_engine, create_poll_engine, create_session_factory
 from floorturn.error_handlers import handle_unexpected_error, register_error_handlers
 from floorturn.error_responses import ErrorRead
 from floorturn.middleware.request_context import RequestContextMiddleware
@@ -41,6 +41,7 @@ def create_app(
         settings=settings,
         clock=clock,
         session_factory=create_session_factory(engine),
+        poll_engine=create_poll_engine(settings.database_url),
         password_hasher=password_hasher or PasswordHasher(),
         push_dispatcher=PushDispatcher(push_gateway),
     )
@@ -58,6 +59,7 @@ def create_app(
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await engine.dispose()
+        await context.poll_engine.dispose()
 
     app = FastAPI(
         title="Floorturn",
@@ -75,6 +77,8 @@ def create_app(
         # The documentation pages load their scripts from a third party's CDN.
         docs_url=None,
         redoc_url=None,
+        # FastAPI's OpenTelemetry layer costs time on every request, and its logs include exception messages.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     app.state.context = context
     app.state.board_listener = board_listener

@@ -2,6 +2,7 @@
 the user's scope gets 404."""
 
 from collections.abc import Collection
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -17,14 +18,31 @@ STAFF_ROLES = MANAGER_ROLES | {Role.REP}
 ALL_ROLES = frozenset(Role)
 
 
-def authorize_user(user: User, roles: Collection[Role]) -> None:
+class UserScope(NamedTuple):
+    """The columns that the access checks read. A board poll loads only these."""
+
+    id: UUID
+    org_id: UUID
+    role: Role
+    store_ids: list[UUID]
+    region_ids: list[UUID]
+    must_change_password: bool
+
+
+class StoreScope(NamedTuple):
+    id: UUID
+    org_id: UUID
+    region_id: UUID | None
+
+
+def authorize_user(user: User | UserScope, roles: Collection[Role]) -> None:
     if user.must_change_password:
         raise ForbiddenError("password_change_required", "Choose a new password first.")
     if user.role not in roles:
         raise ForbiddenError
 
 
-def can_access_store(user: User, store: Store) -> bool:
+def can_access_store(user: User | UserScope, store: Store | StoreScope) -> bool:
     if store.org_id != user.org_id:
         return False
     if user.role == Role.CORPORATE:
