@@ -3,17 +3,17 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
 
+from floorturn.auth.access import UserScope
 from floorturn.auth.dependencies import BearerCredentials, decode_credentials
 from floorturn.board.schemas import BoardRead
 from floorturn.board.snapshot import read_board
 from floorturn.board.viewer import get_board_viewer
-from floorturn.context import get_app_context, open_unit_of_work
-from floorturn.models import User
+from floorturn.context import get_app_context
 
 router = APIRouter(tags=["board"])
 
 
-def build_cache_headers(viewer: User, board_version: int) -> dict[str, str]:
+def build_cache_headers(viewer: UserScope, board_version: int) -> dict[str, str]:
     # Weak, so that a compressing proxy passes the value on unchanged.
     return {"ETag": f'W/"{viewer.id}-{viewer.role}-{board_version}"', "Cache-Control": "private, no-cache"}
 
@@ -24,11 +24,11 @@ async def get_board(
 ) -> Response:
     context = get_app_context(request)
     claims = decode_credentials(context, credentials)
-    async with open_unit_of_work(context) as unit:
-        viewer, store = await get_board_viewer(unit.session, claims, store_id)
-        headers = build_cache_headers(viewer, store.board_version)
+    async with context.poll_engine.connect() as connection:
+        viewer, board_version = await get_board_viewer(connection, claims, store_id)
+        headers = build_cache_headers(viewer, board_version)
         if request.headers.get("If-None-Match") == headers["ETag"]:
             return Response(status_code=304, headers=headers)
-        board = await read_board(unit.session, viewer, store)
+        board = await read_board(connection, viewer, store_id)
     headers = build_cache_headers(viewer, board.version)
     return Response(board.model_dump_json(), headers=headers, media_type="application/json")

@@ -1,11 +1,12 @@
 """Reads a board for one viewer."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
-from floorturn.auth.access import MANAGER_ROLES
+from floorturn.auth.access import MANAGER_ROLES, UserScope
 from floorturn.board.schemas import BoardRead, BoardRepRead, UpRead
 from floorturn.board.state import is_rep_blocked, is_rep_eligible
 from floorturn.json_queries import select_json_row, select_json_rows
@@ -111,9 +112,9 @@ def set_derived_rep_fields(reps: list[BoardRepRead], block_on_pending_outcome: b
             rep.idle_threshold_at = idle_since + timedelta(minutes=idle_alert_min)
 
 
-async def read_board(session: AsyncSession, viewer: User, store: Store) -> BoardRead:
-    parameters = {"store_id": store.id, "viewer_id": viewer.id, "is_manager": viewer.role in MANAGER_ROLES}
-    row = (await session.execute(BOARD_QUERY, parameters)).mappings().one()
+async def read_board(connection: AsyncConnection, viewer: UserScope, store_id: UUID) -> BoardRead:
+    parameters = {"store_id": store_id, "viewer_id": viewer.id, "is_manager": viewer.role in MANAGER_ROLES}
+    row = (await connection.execute(BOARD_QUERY, parameters)).mappings().one()
     board = BoardRead.model_validate({**row, "next_rep_id": None})
     set_derived_rep_fields(board.reps, board.block_on_pending_outcome, row["idle_alert_min"])
     board.next_rep_id = next((rep.user_id for rep in board.reps if rep.is_eligible), None)

@@ -13,13 +13,13 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
+from floorturn.auth.access import UserScope
 from floorturn.auth.schemas import Token
 from floorturn.auth.tokens import AccessClaims, decode_access_token
 from floorturn.board.listener import BoardListener, Subscription
 from floorturn.board.viewer import get_board_viewer
 from floorturn.context import AppContext, get_app_context
 from floorturn.errors import ApiError, UnauthenticatedError
-from floorturn.models import User
 from floorturn.schema_types import RequestSchema
 
 router = APIRouter()
@@ -41,10 +41,10 @@ async def send_board_changes(websocket: WebSocket, subscription: Subscription) -
             subscription.board_changed.clear()
 
 
-async def authorize_viewer(context: AppContext, claims: AccessClaims, store_id: UUID) -> User:
-    # A session held for the socket's lifetime would exhaust the pool.
-    async with context.session_factory() as session:
-        viewer, _ = await get_board_viewer(session, claims, store_id)
+async def authorize_viewer(context: AppContext, claims: AccessClaims, store_id: UUID) -> UserScope:
+    # A connection held for the socket's lifetime would exhaust the pool.
+    async with context.poll_engine.connect() as connection:
+        viewer, _ = await get_board_viewer(connection, claims, store_id)
     return viewer
 
 
