@@ -85,7 +85,8 @@ class BoardState:
 
     def set_queue(self, queue: list[RepStatus]) -> None:
         for position, rep in enumerate(queue, start=1):
-            rep.queue_position = position
+            if rep.queue_position != position:  # Assigning an equal value would still cost a check at the flush.
+                rep.queue_position = position
 
     def remove_from_queue(self, rep: RepStatus) -> None:
         rep.queue_position = None
