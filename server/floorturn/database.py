@@ -9,6 +9,24 @@ SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_S = 2
 
+# With the keepalives each side detects a lost peer within 10 s, so that a dead API host releases its store locks.
+SERVER_SETTINGS = {
+    "timezone": "UTC",
+    "jit": "off",  # JIT compilation takes longer than it saves on the report queries.
+    "tcp_keepalives_idle": 5,
+    "tcp_keepalives_interval": 2,
+    "tcp_keepalives_count": 2,
+    "tcp_user_timeout": 8000,
+}
+CONNECTION_PARAMETERS: dict[str, str | int] = {
+    "connect_timeout": CONNECT_TIMEOUT_S,
+    "keepalives_idle": 5,
+    "keepalives_interval": 2,
+    "keepalives_count": 2,
+    "tcp_user_timeout": 8000,
+    "options": " ".join(f"-c {name}={value}" for name, value in SERVER_SETTINGS.items()),
+}
+
 
 def build_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
@@ -24,8 +42,7 @@ def create_database_engine(database_url: str, *, pool_size: int = 10, is_autocom
         pool_timeout=5,
         # Statement parameters include password hashes and customer notes, which must not reach the logs.
         hide_parameters=True,
-        # JIT compilation takes longer than it saves on the report queries.
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S, "options": "-c timezone=UTC -c jit=off"},
+        connect_args=CONNECTION_PARAMETERS,
     )
 
 

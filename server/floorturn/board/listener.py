@@ -9,8 +9,9 @@ from dataclasses import dataclass, field
 from uuid import UUID
 
 import psycopg
+from psycopg.conninfo import make_conninfo
 
-from floorturn.database import CONNECT_TIMEOUT_S
+from floorturn.database import CONNECTION_PARAMETERS
 from floorturn.notifications import Channel
 
 logger = logging.getLogger(__name__)
@@ -49,12 +50,14 @@ class BoardListener:
             try:
                 await self.relay_notifications()
             except psycopg.OperationalError:
-                logger.warning("LISTEN connection is unavailable; reconnecting in %s s", RECONNECT_DELAY_S)
+                logger.warning(
+                    "LISTEN connection is unavailable; reconnecting in %s s", RECONNECT_DELAY_S, exc_info=True
+                )
                 await asyncio.sleep(RECONNECT_DELAY_S)
 
     async def relay_notifications(self) -> None:
         connection = await psycopg.AsyncConnection.connect(
-            self.database_url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_S, keepalives_idle=30
+            make_conninfo(self.database_url, **CONNECTION_PARAMETERS), autocommit=True
         )
         async with connection:
             await connection.execute(f"LISTEN {Channel.BOARD_CHANGED}; LISTEN {Channel.ACCESS_CHANGED}")
