@@ -36,10 +36,13 @@ IS_IN_STORE = Up.store_id == Store.id
 IS_TODAY = Up.business_date == Store.business_date
 IS_VIEWERS_UP = Up.assigned_rep_id == VIEWER_ID
 
+# Subqueries are always primary key lookups. For a join the planner can choose to scan all users or all ups.
+DISPLAY_NAME = select(User.display_name).where(User.id == RepStatus.user_id).scalar_subquery().label("display_name")
+ACCEPT_DEADLINE = select(Up.accept_deadline_at).where(Up.id == RepStatus.current_up_id).scalar_subquery()
 REPS = (
     select(
         RepStatus.user_id,
-        User.display_name,
+        DISPLAY_NAME,
         RepStatus.state,
         RepStatus.state_changed_at,
         RepStatus.queue_position,
@@ -47,12 +50,10 @@ REPS = (
         RepStatus.last_up_at,
         RepStatus.current_up_id,
         RepStatus.pending_outcome_count,
-        Up.accept_deadline_at,
+        ACCEPT_DEADLINE.label("accept_deadline_at"),
     )
-    .join(User, User.id == RepStatus.user_id)
-    .outerjoin(Up, Up.id == RepStatus.current_up_id)
     .where(RepStatus.store_id == Store.id)
-    .order_by(RepStatus.queue_position, User.display_name)
+    .order_by(RepStatus.queue_position, DISPLAY_NAME)
 )
 OPEN_UPS = (
     select(*UP_COLUMNS)
