@@ -20,7 +20,7 @@ const PROCESSES = [
   },
   {
     name: 'api',
-    address: `http://${API_HOST}:${API_PORT}/docs`,
+    address: `http://${API_HOST}:${API_PORT}/openapi.json`,
     command: `.venv/bin/uvicorn dev.asgi:app --host ${API_HOST} --port ${API_PORT} --reload --no-access-log --timeout-graceful-shutdown 2`,
     cwd: SERVER_DIRECTORY,
   },
