@@ -7,17 +7,13 @@ from unicodedata import normalize
 from anyio import CapacityLimiter, to_thread
 from passlib.context import CryptContext
 
-from floorturn.errors import RateLimitError
+from floorturn.auth.source_queues import SourceQueues
 
 # Lowercase letters and digits without i, l, o and 1: 32 characters, so 5 bits each.
 TEMPORARY_PASSWORD_ALPHABET = "abcdefghjkmnpqrstuvwxyz023456789"
 
 FULL_COST = CryptContext(["argon2"], argon2__memory_cost=65536, argon2__time_cost=3, argon2__parallelism=1)
 LOW_COST = CryptContext(["argon2"], argon2__memory_cost=64, argon2__time_cost=1, argon2__parallelism=1)
-
-# A longer queue would outlast the app's request timeout.
-MAX_QUEUED_HASH_COUNT = 60
-FULL_QUEUE_RETRY_AFTER_S = 10
 
 
 def generate_temporary_password() -> str:
@@ -40,16 +36,12 @@ class PasswordHasher:
 
     def __init__(self, crypt_context: CryptContext = FULL_COST) -> None:
         self.crypt_context = crypt_context
+        self.source_queues = SourceQueues()
 
     @cached_property
     def limiter(self) -> CapacityLimiter:
         # One hash at a time per process, so that a burst of sign-ins leaves CPU for the board.
         return CapacityLimiter(1)
-
-    def require_capacity(self) -> None:
-        if self.limiter.statistics().tasks_waiting >= MAX_QUEUED_HASH_COUNT:
-            message = "Many people are signing in right now. Try again in a few seconds."
-            raise RateLimitError("sign_in_busy", message, FULL_QUEUE_RETRY_AFTER_S)
 
     async def hash_password(self, password: str) -> str:
         return await to_thread.run_sync(self.crypt_context.hash, normalize_password(password), limiter=self.limiter)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.auth.schemas import LoginRequest, PasswordChangeRequest, SessionRead, UserRead
-from floorturn.auth.throttle import SIGNED_IN_SOURCE, clear_attempts, record_attempt
+from floorturn.auth.throttle import SIGNED_IN_SOURCE, clear_attempts, throttle_attempt
 from floorturn.auth.tokens import AccessClaims, create_access_token, derive_next_refresh_token, hash_refresh_token
 from floorturn.context import UnitOfWork
 from floorturn.errors import ForbiddenError, InvalidInputError, UnauthenticatedError
@@ -62,11 +62,11 @@ async def lock_unchanged_user(session: AsyncSession, user: User) -> User | None:
 async def sign_in(unit: UnitOfWork, request: LoginRequest, source: str) -> SessionRead:
     hasher = unit.context.password_hasher
     user = await unit.session.scalar(select(User).where(User.auth_subject == request.auth_subject, ~User.disabled))
-    attempt = await record_attempt(unit, request.auth_subject, user, source)
-
-    is_valid = user is not None and await hasher.verify_password(request.password, user.password_hash)
-    if user is None or (user.must_change_password and not is_valid):
-        await hasher.simulate_verification()
+    async with throttle_attempt(unit, request.auth_subject, user, source) as attempt:
+        is_valid = user is not None and await hasher.verify_password(request.password, user.password_hash)
+        # A temporary password's hash is cheap to verify.
+        if user is None or (user.must_change_password and not is_valid):
+            await hasher.simulate_verification()
     if user is None or not is_valid or (user := await lock_unchanged_user(unit.session, user)) is None:
         raise AccountNotAuthorizedError
 
@@ -81,10 +81,10 @@ async def change_password(unit: UnitOfWork, user: User, request: PasswordChangeR
     hasher = unit.context.password_hasher
     if request.new_password == request.current_password:
         raise InvalidInputError({"new_password": "Choose a password that differs from the current one."})
-    await record_attempt(unit, user.auth_subject, user, SIGNED_IN_SOURCE)
-    if not await hasher.verify_password(request.current_password, user.password_hash):
-        raise InvalidInputError({"current_password": "That isn't your current password."})
-    password_hash = await hasher.hash_password(request.new_password)
+    async with throttle_attempt(unit, user.auth_subject, user, SIGNED_IN_SOURCE):
+        if not await hasher.verify_password(request.current_password, user.password_hash):
+            raise InvalidInputError({"current_password": "That isn't your current password."})
+        password_hash = await hasher.hash_password(request.new_password)
 
     locked_user = await lock_unchanged_user(unit.session, user)
     if locked_user is None:

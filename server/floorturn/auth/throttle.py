@@ -6,6 +6,8 @@ account's limit, so it cannot block the owner's sign-in from elsewhere. Existing
 
 import hashlib
 import math
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime, timedelta
 from ipaddress import IPv6Address, IPv6Network, ip_address
 
@@ -54,7 +56,6 @@ def require_below_limit(attempts: list[PasswordAttempt], max_attempt_count: int,
 async def record_attempt(unit: UnitOfWork, auth_subject: str, user: User | None, source: str) -> PasswordAttempt:
     """Commits the attempt before the password is verified, so that parallel attempts count each other, and releases
     the connection for the duration of the hashing. A refused attempt is not recorded."""
-    unit.context.password_hasher.require_capacity()
     account_key = build_account_key(auth_subject, user)
     await unit.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(account_key, 0))))
     now = unit.context.clock()
@@ -68,6 +69,17 @@ async def record_attempt(unit: UnitOfWork, auth_subject: str, user: User | None,
     await unit.commit()
     await unit.session.close()
     return attempt
+
+
+@asynccontextmanager
+async def throttle_attempt(
+    unit: UnitOfWork, auth_subject: str, user: User | None, source: str
+) -> AsyncIterator[PasswordAttempt]:
+    """Verify the password inside this block. The attempt counts as a wrong guess until `clear_attempts`."""
+    with unit.context.password_hasher.source_queues.join_queue(source) as source_lock:
+        attempt = await record_attempt(unit, auth_subject, user, source)
+        async with source_lock:
+            yield attempt
 
 
 async def clear_attempts(session: AsyncSession, successful_attempt: PasswordAttempt) -> None:

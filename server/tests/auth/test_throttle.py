@@ -1,11 +1,11 @@
 import asyncio
 from collections import Counter
+from contextlib import ExitStack
 
 import pytest
 from sqlalchemy import func, select
 from starlette.datastructures import Address
 
-from floorturn.auth import passwords
 from floorturn.auth.throttle import delete_expired_attempts, get_attempt_source
 from floorturn.main import create_app
 from floorturn.models import PasswordAttempt
@@ -102,12 +102,30 @@ async def test_eleventh_wrong_current_password_gets_429(signed_in_device):
     assert status_codes == [422] * 10 + [429]
 
 
-async def test_full_hashing_queue_gets_429(maria, device, monkeypatch):
-    monkeypatch.setattr(passwords, "MAX_QUEUED_HASH_COUNT", 0)
+@pytest.fixture
+async def full_store_queue(context):
+    """60 attempts from the store's address, the first of which is being hashed."""
+    with ExitStack() as stack:
+        queues = context.password_hasher.source_queues
+        locks = [stack.enter_context(queues.join_queue(STORE_ADDRESS)) for _ in range(60)]
+        async with locks[0]:
+            yield
 
+
+async def test_attempt_behind_60_others_from_its_address_gets_429(maria, device, full_store_queue):
     response = await device.sign_in()
 
     assert (response.status_code, response.json()["code"]) == (429, "sign_in_busy")
+
+
+async def test_flood_from_one_address_does_not_block_another(maria, create_device, full_store_queue):
+    assert (await create_device("198.51.100.7").sign_in()).status_code == 200
+
+
+async def test_finished_attempts_leave_no_queue(device, context):
+    await guess_passwords(device, 11)
+
+    assert context.password_hasher.source_queues.queues == {}
 
 
 async def test_job_deletes_only_expired_attempts(device, clock, context):
