@@ -23,6 +23,8 @@ export interface DateRange {
 
 export const REPORT_PERIODS = ['day', 'week', 'month', 'custom'] as const;
 
+const ANY_MONDAY = '2024-01-01';
+
 const formatIsoDate = (date: Date): string => formatISO(date, { representation: 'date' });
 
 export function isCalendarDate(text: string | undefined): text is string {
@@ -78,4 +80,9 @@ export function formatDateRange({ from, to }: DateRange, today?: string): string
 /** Formats an hour from 0 to 23: "9 AM". */
 export function formatHour(hour: number): string {
   return `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** Formats a weekday from 0, which is Monday, to 6: "Mon". */
+export function formatWeekday(weekday: number): string {
+  return formatCalendarDate(addCalendarDays(ANY_MONDAY, weekday), 'weekday');
 }

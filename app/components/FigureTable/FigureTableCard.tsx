@@ -57,4 +57,4 @@ export function FigureTableCard<Row>({ title, hint, source, maxRowCount }: Figur
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, gap: 0, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: spacing.sm } });

@@ -9,7 +9,7 @@ import { createStyles } from '@/config/theme';
 import { formatCell, type FigureColumn } from './columns';
 import type { FigureTable } from './useFigureTable';
 
-const NO_BREAK_SPACE = '\u00A0';
+const COLLAPSED_CELL_WIDTH = 80;
 
 export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; row: Row }): ReactElement {
   const styles = useStyles();
@@ -18,17 +18,19 @@ export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; r
   const describeCell = (column: FigureColumn<Row>): string => `${column.label} ${formatCell(column, row)}`;
   const hint = getHint?.(row);
   const label = [getName(row), hint, ...columns.map(describeCell)].filter(Boolean).join(', ');
-  const collapsedCells = columns
-    .filter((column) => !visibleColumns.includes(column))
-    .map((column) => describeCell(column).replaceAll(' ', NO_BREAK_SPACE));
-  const detail = [hint, ...collapsedCells].filter(Boolean).join(' · ');
+  const collapsedColumns = columns.filter((column) => !visibleColumns.includes(column));
 
   const content = (
     <>
       <View style={styles.cells}>
-        <AppText variant="bodyMedium" style={styles.name}>
-          {getName(row)}
-        </AppText>
+        <View style={styles.name}>
+          <AppText variant="bodyMedium">{getName(row)}</AppText>
+          {!!hint && (
+            <AppText variant="caption" color="secondaryText">
+              {hint}
+            </AppText>
+          )}
+        </View>
         {visibleColumns.map((column) => (
           <AppText
             key={column.label}
@@ -40,10 +42,17 @@ export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; r
           </AppText>
         ))}
       </View>
-      {!!detail && (
-        <AppText variant="caption" color="secondaryText">
-          {detail}
-        </AppText>
+      {collapsedColumns.length > 0 && (
+        <View style={styles.collapsedCells}>
+          {collapsedColumns.map((column) => (
+            <View key={column.label} style={{ width: COLLAPSED_CELL_WIDTH * fontScale }}>
+              <AppText variant="captionMedium">{formatCell(column, row)}</AppText>
+              <AppText variant="label" color="secondaryText">
+                {column.label}
+              </AppText>
+            </View>
+          ))}
+        </View>
       )}
     </>
   );
@@ -69,4 +78,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   cells: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
+  collapsedCells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, paddingVertical: spacing.xs },
 }));

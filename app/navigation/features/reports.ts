@@ -1,3 +1,6 @@
+import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
+import { ReportSettingsScreen } from '@/screens/ReportSettings/ReportSettingsScreen';
+
 import { MANAGER_ROLES, type FeatureRoutes } from '../routeDefinition';
 
 interface ReportScopeParams {
@@ -14,9 +17,20 @@ export type ReportsStackParams = { ReportSettings: ReportScopeParams | undefined
 
 export const reportsRoutes: FeatureRoutes<ReportsTabParams, ReportsStackParams> = {
   tabs: {
-    Reports: { path: 'reports', titleKey: 'navigation.reports', icon: 'chart-bar', roles: MANAGER_ROLES },
+    Reports: {
+      path: 'reports',
+      titleKey: 'navigation.reports',
+      icon: 'chart-bar',
+      roles: MANAGER_ROLES,
+      component: ReportsScreen,
+    },
   },
   screens: {
-    ReportSettings: { path: 'reports/settings', titleKey: 'navigation.reportSettings', roles: MANAGER_ROLES },
+    ReportSettings: {
+      path: 'reports/settings',
+      titleKey: 'navigation.reportSettings',
+      roles: MANAGER_ROLES,
+      component: ReportSettingsScreen,
+    },
   },
 };

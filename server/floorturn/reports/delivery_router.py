@@ -30,7 +30,7 @@ async def get_report_settings(filters: ScopeQuery, user: Manager, unit: RequestU
     return settings.build_settings_read(scope, unit.context.clock())
 
 
-@router.put("/settings")
+@router.put("/settings", tags=["rules"])
 async def update_report_settings(
     filters: ScopeQuery, body: ReportSettingsUpdate, user: Manager, unit: RequestUnit
 ) -> ReportSettingsRead:

@@ -1,13 +1,14 @@
 """Requesting, listing and retrying report runs."""
 
 from datetime import datetime, timedelta
+from math import ceil
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from floorturn.errors import ApiError, ConflictError, NotFoundError
+from floorturn.errors import ConflictError, NotFoundError, RateLimitError
 from floorturn.models import ReportRun, RunStatus, User
 from floorturn.reports.run_schemas import ReportRunCreate, ReportRunPage, ReportRunRead
 from floorturn.reports.scopes import Scope, can_access_scope, find_scope, get_accessible_scope
@@ -15,13 +16,19 @@ from floorturn.reports.settings import list_recipients
 from floorturn.schema_types import PAGE_SIZE
 
 MAX_HOURLY_RUN_COUNT = 30
+RUN_LIMIT_WINDOW = timedelta(hours=1)
 
 
-class RunLimitError(ApiError):
-    status_code = 429
-
-    def __init__(self) -> None:
-        super().__init__("too_many_reports", f"You can e-mail {MAX_HOURLY_RUN_COUNT} reports an hour. Try again later.")
+async def require_run_within_limit(session: AsyncSession, user: User, now: datetime) -> None:
+    query = (
+        select(ReportRun.created_at)
+        .where(ReportRun.requested_by == user.id, ReportRun.created_at > now - RUN_LIMIT_WINDOW)
+        .order_by(ReportRun.created_at.desc())
+    )
+    if oldest_created_at := await session.scalar(query.offset(MAX_HOURLY_RUN_COUNT - 1).limit(1)):
+        message = f"You can e-mail {MAX_HOURLY_RUN_COUNT} reports an hour. Try again later."
+        retry_after_s = ceil((oldest_created_at + RUN_LIMIT_WINDOW - now).total_seconds())
+        raise RateLimitError("too_many_reports", message, retry_after_s)
 
 
 def require_recipients(scope: Scope, requester: User | None) -> list[str]:
@@ -32,10 +39,7 @@ def require_recipients(scope: Scope, requester: User | None) -> list[str]:
 
 async def add_requested_run(session: AsyncSession, user: User, request: ReportRunCreate, now: datetime) -> ReportRun:
     scope = await get_accessible_scope(session, user, request.scope, request.scope_id)
-    is_recent = ReportRun.created_at > now - timedelta(hours=1)
-    recent_run_count = await session.scalar(select(func.count()).where(ReportRun.requested_by == user.id, is_recent))
-    if (recent_run_count or 0) >= MAX_HOURLY_RUN_COUNT:
-        raise RunLimitError
+    await require_run_within_limit(session, user, now)
     run = ReportRun(
         scope=scope.type,
         scope_id=scope.id,

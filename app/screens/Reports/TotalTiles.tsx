@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Report } from '@/api/generated';
+import { MetricTile, type MetricChange } from '@/components/MetricTile/MetricTile';
+import { MetricTileRow } from '@/components/MetricTileRow/MetricTileRow';
+import { useLayout } from '@/hooks/useLayout';
+import { formatCount, formatPercentage } from '@/utils/formatNumber';
+
+import { formatSeconds, formatSoldShare } from './figures';
+
+function toMetricChange(change: number | null, formatAmount: (amount: number) => string): MetricChange | undefined {
+  if (change === null) {
+    return undefined;
+  }
+  const direction = change > 0 ? 'up' : 'down';
+  return { direction: change === 0 ? 'flat' : direction, amount: formatAmount(Math.abs(change)) };
+}
+
+export function TotalTiles({ report: { totals, previous, median_accept_s } }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const { isCompact } = useLayout();
+  const hasPendingOutcome = totals.pending_outcome_count > 0;
+  const describePrevious = (value: string): string => t('reports.figure.previous', { value });
+  const formatPoints = (points: number): string => t('reports.figure.points', { points: points.toFixed(1) });
+
+  return (
+    <MetricTileRow>
+      <MetricTile
+        icon="account-group"
+        label={t('reports.figure.traffic')}
+        value={formatCount(totals.traffic_count)}
+        change={toMetricChange(previous.traffic_change_percentage, formatPercentage)}
+        detail={describePrevious(formatCount(previous.totals.traffic_count))}
+      />
+      <MetricTile
+        icon="check-decagram"
+        tone="success"
+        label={t('reports.figure.sold')}
+        value={formatCount(totals.sold_count)}
+        change={toMetricChange(previous.sold_change_percentage, formatPercentage)}
+        detail={describePrevious(formatCount(previous.totals.sold_count))}
+      />
+      <MetricTile
+        icon="crosshairs"
+        tone="info"
+        label={t('reports.figure.closing')}
+        value={formatPercentage(totals.closing_percentage)}
+        change={toMetricChange(previous.closing_change_points, formatPoints)}
+        detail={`${formatSoldShare(totals)} · ${describePrevious(formatPercentage(previous.totals.closing_percentage))}`}
+      />
+      <MetricTile
+        icon="timer-outline"
+        tone="accent"
+        label={t('reports.figure.timeToAccept')}
+        value={formatSeconds(median_accept_s)}
+        detail={t('reports.figure.median')}
+      />
+      {(hasPendingOutcome || !isCompact) && (
+        <MetricTile
+          icon="clipboard-alert-outline"
+          tone="warning"
+          label={t('reports.figure.outcomesPending')}
+          value={formatCount(totals.pending_outcome_count)}
+          detail={t(hasPendingOutcome ? 'reports.figure.notInClosing' : 'reports.figure.allLogged')}
+        />
+      )}
+    </MetricTileRow>
+  );
+}
