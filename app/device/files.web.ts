@@ -25,4 +25,8 @@ function pickFile(accept: string): Promise<File | null> {
   }).finally(() => input.remove());
 }
 
-export const fileAccess: FileAccess | null = { saveFile, pickFile };
+async function copyFile(file: File): Promise<File> {
+  return new File([await file.arrayBuffer()], file.name);
+}
+
+export const fileAccess: FileAccess | null = { saveFile, pickFile, copyFile };

@@ -17,6 +17,8 @@ export interface FileAccess {
   saveFile(fileName: string, content: string | Blob): void;
   /** `accept` lists extensions or MIME types, such as `.csv`. Resolves to null when the user cancels. */
   pickFile(accept: string): Promise<File | null>;
+  /** Returns a copy in memory. A browser refuses to upload a picked file that has since changed on disk. */
+  copyFile(file: File): Promise<File>;
 }
 
 /** Stops what the function that returned it started. Suitable as the cleanup function of an effect. */

@@ -1,10 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
+import { DiscardGuard } from '@/components/DiscardGuard/DiscardGuard';
 import { ModalPanel, type ModalPanelProps } from '@/components/ModalPanel/ModalPanel';
-import { warnBeforeUnload } from '@/device/unloadWarning';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 interface FormPanelProps extends Omit<ModalPanelProps, 'visible' | 'footer'> {
@@ -17,19 +17,18 @@ interface FormPanelProps extends Omit<ModalPanelProps, 'visible' | 'footer'> {
   needsServer?: boolean;
 }
 
-/** A form in a panel. It is open while mounted, so each opening starts from fresh default values. */
+/** A form in a panel over a screen. It is open while mounted, so each opening starts from fresh default values. */
 export function FormPanel({
   submitLabel,
   onSubmit,
   loading,
   error,
   needsServer = true,
+  children,
   ...panelProps
 }: FormPanelProps): ReactElement {
   const { t } = useTranslation();
   const isBlocked = useIsOffline() && needsServer;
-  const { hasUnsavedInput } = panelProps;
-  useEffect(() => (hasUnsavedInput ? warnBeforeUnload?.() : undefined), [hasUnsavedInput]);
 
   const footer = (
     <>
@@ -38,5 +37,10 @@ export function FormPanel({
       <Button label={submitLabel} loading={loading} disabled={isBlocked} onPress={onSubmit} />
     </>
   );
-  return <ModalPanel {...panelProps} visible footer={footer} />;
+  return (
+    <ModalPanel {...panelProps} visible footer={footer}>
+      {children}
+      <DiscardGuard hasUnsavedInput={!!panelProps.hasUnsavedInput} />
+    </ModalPanel>
+  );
 }

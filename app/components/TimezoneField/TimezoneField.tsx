@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
-import { useListTimezonesQuery } from '@/api/generated';
+import { useListTimezonesQuery, type TimezoneRead } from '@/api/generated';
 import type { FieldProps } from '@/components/Field/Field';
 import { SelectField } from '@/components/SelectField/SelectField';
 import { getTimezoneCity } from '@/utils/timezones';
@@ -12,18 +12,22 @@ interface TimezoneFieldProps extends Partial<Pick<FieldProps, 'label' | 'hint' |
   onChange: (timezone: string) => void;
 }
 
+/** The selected zone goes first, then the rest of its country. */
+function buildOptions(timezones: TimezoneRead[], selectedName: string) {
+  // The list omits former names, which a device may still report.
+  const selected = timezones.find(({ name }) => name === selectedName) ?? { name: selectedName, country: '', area: '' };
+  const sameCountryZones = timezones.filter(({ country }) => country === selected.country);
+  return [...new Set([selected, ...sameCountryZones, ...timezones])].map(({ name, country, area }) => ({
+    value: name,
+    label: getTimezoneCity(name),
+    hint: [country, area, name].filter(Boolean).join(' · '),
+  }));
+}
+
 export function TimezoneField({ value, onChange, error, ...fieldProps }: TimezoneFieldProps): ReactElement {
   const { t } = useTranslation();
   const { data: timezones, error: listError } = useListTimezonesQuery();
-  const options = useMemo(() => {
-    // The current zone goes first. It may be missing from the list, which omits former names.
-    const current = timezones?.find(({ name }) => name === value) ?? { name: value, description: '' };
-    return [current, ...(timezones ?? []).filter(({ name }) => name !== value)].map(({ name, description }) => ({
-      value: name,
-      label: getTimezoneCity(name),
-      hint: [description, name].filter(Boolean).join(' · '),
-    }));
-  }, [timezones, value]);
+  const options = useMemo(() => buildOptions(timezones ?? [], value), [timezones, value]);
 
   return (
     <SelectField

@@ -39,6 +39,8 @@ export function QuestionPanel({ storeId, question, onClose }: QuestionPanelProps
       ? (['yes', 'no'] as const).map((value) => ({ value, label: t(`common.${value}`) }))
       : listFilledOptions({ type, options }).map(({ key, text }) => ({ value: key, label: text }));
   const decidesSale = answerChoices.some(({ value }) => value === soldKey);
+  // These fields take no focus, so their message may be scrolled out of view.
+  const hasPickerError = !!(errors.options ?? errors.counts_as_sold_value);
 
   function selectSoldKey(key: string): void {
     form.setValue('counts_as_sold_value', key, { shouldDirty: true, shouldValidate: true });
@@ -62,7 +64,10 @@ export function QuestionPanel({ storeId, question, onClose }: QuestionPanelProps
       subtitle={question && t('manage.questions.editHint')}
       submitLabel={t('common.save')}
       loading={isSubmitting}
-      error={errors.root?.message ?? errors.required?.message ?? errors.active?.message}
+      error={
+        (errors.root ?? errors.required ?? errors.active)?.message ??
+        (hasPickerError ? t('manage.checkFields') : undefined)
+      }
       hasUnsavedInput={isDirty}
       onSubmit={submitForm}
       onClose={onClose}

@@ -22,16 +22,17 @@ export function useRosterImport(files: FileAccess) {
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function chooseFile(): Promise<void> {
-    const file = await files.pickFile('.csv,.tsv,.txt,.xlsx');
-    if (!file) {
+    const pickedFile = await files.pickFile('.csv,.tsv,.txt,.xlsx');
+    if (!pickedFile) {
       return;
     }
     setSelection(null);
-    if (file.size > MAX_FILE_BYTES) {
+    if (pickedFile.size > MAX_FILE_BYTES) {
       setErrorMessage(t('roster.tooLarge'));
       return;
     }
     setErrorMessage(null);
+    const file = await files.copyFile(pickedFile);
     const { data: preview, error } = await previewRoster({ file });
     if (preview) {
       setSelection({ file, preview });

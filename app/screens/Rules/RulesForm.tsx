@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useUpdateRulesMutation, type RulesRead } from '@/api/generated';
 import { Banner } from '@/components/Banner/Banner';
@@ -15,6 +16,7 @@ import { Section } from '@/components/Section/Section';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { TimezoneField } from '@/components/TimezoneField/TimezoneField';
 import { showToast } from '@/components/Toast/showToast';
+import { spacing } from '@/config/layout';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatTimeOfDay } from '@/utils/formatDate';
@@ -46,7 +48,7 @@ export function RulesForm({ header, rules, onRefresh }: RulesFormProps): ReactEl
   const isOffline = useIsOffline();
   const [updateRules] = useUpdateRulesMutation();
   // A refetch updates only the fields that the user has not edited.
-  const form = useForm({ values: toFormValues(rules), resetOptions: { keepDirtyValues: true } });
+  const form = useForm({ values: toFormValues(rules), resetOptions: { keepDirtyValues: true, keepErrors: true } });
   const { dirtyFields, errors, isSubmitting } = form.formState;
   const hasChanges = Object.keys(dirtyFields).length > 0;
   const wholeNumberMessage = t('manage.rules.wholeNumber');
@@ -89,6 +91,7 @@ export function RulesForm({ header, rules, onRefresh }: RulesFormProps): ReactEl
             suffix={t(`manage.rules.${name}.unit`)}
             inputMode="numeric"
             maxLength={5}
+            style={styles.field}
             onSubmitEditing={submitForm}
           />
         ))}
@@ -136,3 +139,5 @@ export function RulesForm({ header, rules, onRefresh }: RulesFormProps): ReactEl
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ field: { marginBottom: spacing.sm } });

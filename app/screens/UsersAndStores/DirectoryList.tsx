@@ -61,7 +61,7 @@ export function DirectoryList<Item extends { id: string }>({
         {filter}
         {!isCompact && addButton}
       </View>
-      <View style={styles.fill}>
+      <View style={[styles.fill, items && styles.list]}>
         {items ? (
           <FlatList
             // A FlatList cannot change its column count while mounted.
@@ -79,7 +79,6 @@ export function DirectoryList<Item extends { id: string }>({
             ListEmptyComponent={search.value.trim() ? noMatchesMessage : emptyMessage}
             ListFooterComponent={footer}
             contentContainerStyle={styles.grid}
-            style={styles.list}
           />
         ) : (
           <QueryFallback query={query} />

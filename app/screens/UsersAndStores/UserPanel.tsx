@@ -80,7 +80,7 @@ export function UserPanel({ user, stores, regions, defaultStoreId, onClose }: Us
       title={t(user ? 'manage.users.edit' : 'manage.users.new')}
       submitLabel={t(user ? 'common.save' : 'manage.users.create')}
       loading={isSubmitting}
-      error={errors.root?.message}
+      error={errors.root?.message ?? (errors.store_ids || errors.region_ids ? t('manage.checkFields') : undefined)}
       hasUnsavedInput={isDirty}
       onSubmit={submitForm}
       onClose={onClose}

@@ -16,7 +16,8 @@ VALID_TIMEZONES = {name for name in TZDATA.joinpath("zones").read_text("utf-8").
 
 class TimezoneRead(ResponseSchema):
     name: str
-    description: str
+    country: str
+    area: str
 
 
 def read_table(file_name: str) -> list[list[str]]:
@@ -27,10 +28,10 @@ def read_table(file_name: str) -> list[list[str]]:
 def read_timezones() -> list[TimezoneRead]:
     country_names = {row[0]: row[1] for row in read_table("iso3166.tab")}
     timezones = [
-        TimezoneRead(name=name, description=", ".join([country_names[country_code], *comments]))
+        TimezoneRead(name=name, country=country_names[country_code], area="".join(comments))
         for country_code, _coordinates, name, *comments in read_table("zone.tab")
     ]
-    timezones.append(TimezoneRead(name="UTC", description="Coordinated Universal Time"))
+    timezones.append(TimezoneRead(name="UTC", country="", area="Coordinated Universal Time"))
     return sorted(timezones, key=lambda timezone: timezone.name)
 
 

@@ -23,7 +23,7 @@ async def test_unknown_timezone_is_a_field_error(admin, timezone):
 async def test_timezone_list_describes_each_zone(admin):
     timezones = read_json(await admin.get("/timezones"))
 
-    assert {"name": "America/Chicago", "description": "United States, Central (most areas)"} in timezones
+    assert {"name": "America/Chicago", "country": "United States", "area": "Central (most areas)"} in timezones
 
 
 async def test_region_of_another_organization_returns_404(floor, factory, admin):

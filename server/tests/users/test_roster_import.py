@@ -97,7 +97,7 @@ async def test_single_store_row_decides_the_region_over_a_row_with_several_store
 
 
 @pytest.mark.parametrize(
-    "cell", ["northgate  MOTORS;Lakeside", '"Northgate Motors, lakeside"', "Northgate Motors|Lakeside"]
+    "cell", ["northgate  MOTORS;Lakeside", '"Northgate Motors, lakeside"', "Northgate Motors|Lakeside."]
 )
 async def test_store_list_is_split_and_matched_in_any_case(admin, cell):
     preview = await preview_roster(admin, LUIS, f"Ana,ana,rep,{cell},")

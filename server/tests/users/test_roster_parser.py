@@ -76,6 +76,7 @@ REFUSED_FILES = {
     "no role column": (build_csv([row[:2] for row in ROWS]), "Missing: “Role”."),
     "header only": (build_csv([HEADER]), "no users"),
     "two name columns": (build_csv([[*HEADER, "Employee"], *USERS]), "two columns for Name"),
+    "unclosed quote": (b'Name,Login,Role,Note\nAna,ana,rep,"new\nBo,bo,rep,', "never closed"),
     "two sheets of users": (build_workbook(West=ROWS, East=ROWS), "“West”, “East”"),
     "1,001 rows": (build_csv([HEADER, *USERS * 500, USERS[0]]), "more than 1,000 rows"),
     "1,001 rows in a workbook": (build_workbook(Staff=[HEADER, *USERS * 500, USERS[0]]), "more than 1,000 rows"),

@@ -1,6 +1,7 @@
 """Resolves the store or region names in a roster's cells, and collects those that the import has to create."""
 
 import re
+import unicodedata
 from collections.abc import Callable, Iterable
 from typing import Generic, TypeVar
 
@@ -24,7 +25,7 @@ class RowError(InvalidInputError):
 
 
 def normalize_name(name: str) -> str:
-    return collapse_spaces(name).replace("’", "'").casefold()
+    return collapse_spaces(unicodedata.normalize("NFKC", name)).replace("’", "'").rstrip(".").casefold()
 
 
 class NameResolver(Generic[EntityT]):

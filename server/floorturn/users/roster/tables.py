@@ -64,8 +64,12 @@ def read_text_tables(content: bytes) -> list[Table]:
     match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise RosterFileError("This isn't a CSV or .xlsx file that can be read. Save it as “CSV UTF-8” or .xlsx.")
+    text = str(match)
+    # The csv module would read every row after an unclosed quote as part of that cell.
+    if text.count('"') % 2:
+        raise RosterFileError('A quotation mark (") in this file is never closed. Close or remove it.')
     readers = [
-        csv.reader(StringIO(str(match), newline=""), delimiter=delimiter, skipinitialspace=True)
+        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
         for delimiter in DELIMITERS
     ]
     return [Table(None, iterate_filled_rows(reader)) for reader in readers]
