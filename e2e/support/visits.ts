@@ -29,7 +29,8 @@ export async function submitOutcome(page: Page, result: string): Promise<void> {
   await page.getByRole('button', { name: 'Submit' }).click();
 }
 
-/** Refuses the page's board sockets, as a proxy without WebSocket support does. It applies from the next load. */
+/** Reloads the page with its board sockets refused, as behind a proxy without WebSocket support. */
 export async function blockBoardSocket(page: Page): Promise<void> {
   await page.routeWebSocket('**/board/updates', (socket) => socket.close());
+  await page.reload();
 }

@@ -12,7 +12,7 @@ import { SurfaceContext } from '@/hooks/useControlBackground';
 import { useLayout } from '@/hooks/useLayout';
 
 import { DiscardPrompt } from './DiscardPrompt';
-import { useArePanelsSuspended } from './panelSuspension';
+import { useOpenPanelRegistration } from './openPanels';
 
 export interface ModalPanelProps {
   visible: boolean;
@@ -43,13 +43,13 @@ export function ModalPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
-  const isSuspended = useArePanelsSuspended();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (isConfirmingDiscard && !(visible && hasUnsavedInput)) {
     setIsConfirmingDiscard(false);
   }
 
   const requestClose = (): void => (hasUnsavedInput ? setIsConfirmingDiscard(true) : onClose());
+  useOpenPanelRegistration(visible, requestClose);
   const footerContent = isConfirmingDiscard ? (
     <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
   ) : (
@@ -58,7 +58,7 @@ export function ModalPanel({
 
   return (
     <Modal
-      visible={visible && !isSuspended}
+      visible={visible}
       aria-label={title}
       transparent
       statusBarTranslucent

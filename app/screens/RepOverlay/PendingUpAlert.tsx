@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 
 import type { UpRead } from '@/api/generated';
-import { suspendPanels } from '@/components/ModalPanel/panelSuspension';
+import { closeOpenPanels } from '@/components/ModalPanel/openPanels';
 import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
 import { PendingUpCard } from '@/components/PendingUpCard/PendingUpCard';
 import { Screen } from '@/components/Screen/Screen';
@@ -35,8 +35,8 @@ export function PendingUpAlert({ up, lastUpdatedAt }: PendingUpAlertProps): Reac
 
   useEffect(() => loopSound('upAlert'), []);
   useEffect(() => loopVibration(), []);
-  useEffect(() => suspendPanels(), []);
   useEffect(() => {
+    closeOpenPanels();
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(`${title} ${body}`);
     return showBackgroundNotification?.({ title, body, tag: 'pending-up' });
