@@ -82,6 +82,8 @@ export const boardsSlice = createSlice({
   extraReducers: (builder) => {
     builder
       .addCase(sessionEnded, () => initialState)
+      // The boards have their own storage key, so a kill during sign-out can leave the previous user's behind.
+      .addMatcher(api.endpoints.signIn.matchFulfilled, () => initialState)
       .addMatcher(api.endpoints.getBoard.matchFulfilled, (state, { payload: board, meta }) => {
         const storeId = meta.arg.originalArgs.store;
         const syncedAt = meta.fulfilledTimeStamp;
