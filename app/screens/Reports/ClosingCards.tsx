@@ -13,6 +13,7 @@ import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatPercentage } from '@/utils/formatNumber';
 
 import { createClosingColumns, formatPendingCount, formatSoldShare, joinDetails } from './figures';
+import { MAX_STORE_ROW_COUNT } from './StoresCard';
 
 const MIN_FULL_SCALE_PERCENTAGE = 50;
 
@@ -48,7 +49,7 @@ export function RepsCard({ report: { reps, stores, store_details } }: { report: 
   const { isCompact } = useLayout();
   const [isPanelOpen, setIsPanelOpen] = useState(false);
   // Beside other cards, as many reps as fill their height.
-  const wideRepCount = store_details ? 13 : 10;
+  const wideRepCount = store_details ? 13 : 6 + Math.min(stores.length, MAX_STORE_ROW_COUNT);
   const topReps = reps.slice(0, isCompact ? 5 : wideRepCount);
   const storeNames = new Map(stores.length > 1 ? stores.map((store) => [store.store_id, store.name]) : []);
   const seeAllAction = {
@@ -72,7 +73,7 @@ export function RepsCard({ report: { reps, stores, store_details } }: { report: 
           title={t('reports.section.reps')}
           source={{
             rows: reps,
-            columns: createClosingColumns(t),
+            columns: createClosingColumns(t, reps),
             nameLabel: t('reports.table.rep'),
             getName: (rep) => rep.display_name,
             getHint: (rep) => joinDetails(storeNames.get(rep.store_id), formatPendingCount(rep)),

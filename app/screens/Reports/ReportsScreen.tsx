@@ -1,18 +1,18 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { api, useGetReportQuery, type ReportScopeRead } from '@/api/generated';
 import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
-import { ButtonRow } from '@/components/ButtonRow/ButtonRow';
 import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { ScopeGate } from '@/components/ScopeGate/ScopeGate';
 import { ScopePicker } from '@/components/ScopePicker/ScopePicker';
 import { Screen } from '@/components/Screen/Screen';
+import { spacing } from '@/config/layout';
 import { fileAccess } from '@/device/files';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLayout } from '@/hooks/useLayout';
@@ -80,6 +80,7 @@ function ScopeReport({ scope, scopes, route, navigation }: ScopeReportProps): Re
     <Button
       {...buttonProps}
       icon="email-outline"
+      style={isCompact && styles.mainButton}
       label={t('reports.email.now')}
       onPress={() => setOpenPanel('email')}
     />
@@ -93,10 +94,10 @@ function ScopeReport({ scope, scopes, route, navigation }: ScopeReportProps): Re
       onRefresh={reloadAll}
       footer={
         isCompact && (
-          <ButtonRow>
+          <View style={styles.footer}>
             {exportButton}
             {emailButton}
-          </ButtonRow>
+          </View>
         )
       }
     >
@@ -159,3 +160,5 @@ export function ReportsScreen(screenProps: TabScreenProps<'Reports'>): ReactElem
     </ScopeGate>
   );
 }
+
+const styles = StyleSheet.create({ footer: { flexDirection: 'row', gap: spacing.md }, mainButton: { flex: 1 } });

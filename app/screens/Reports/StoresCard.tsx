@@ -6,7 +6,7 @@ import { FigureTableCard } from '@/components/FigureTable/FigureTableCard';
 
 import { createClosingColumns, formatPendingCount } from './figures';
 
-const MAX_ROW_COUNT = 8;
+export const MAX_STORE_ROW_COUNT = 8;
 
 interface StoresCardProps {
   stores: StoreResults[];
@@ -18,10 +18,10 @@ export function StoresCard({ stores, onOpenStore }: StoresCardProps): ReactEleme
   return (
     <FigureTableCard<StoreResults>
       title={t('reports.section.stores')}
-      maxRowCount={MAX_ROW_COUNT}
+      maxRowCount={MAX_STORE_ROW_COUNT}
       source={{
         rows: stores,
-        columns: createClosingColumns(t),
+        columns: createClosingColumns(t, stores),
         nameLabel: t('reports.table.store'),
         getName: (store) => store.name,
         getHint: formatPendingCount,

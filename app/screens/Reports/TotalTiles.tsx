@@ -7,7 +7,7 @@ import { MetricTileRow } from '@/components/MetricTileRow/MetricTileRow';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatPercentage } from '@/utils/formatNumber';
 
-import { formatSeconds, formatSoldShare } from './figures';
+import { formatSeconds, formatSoldShare, joinDetails } from './figures';
 
 function toMetricChange(change: number | null, formatAmount: (amount: number) => string): MetricChange | undefined {
   if (change === null) {
@@ -21,6 +21,7 @@ export function TotalTiles({ report: { totals, previous, median_accept_s } }: { 
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const hasPendingOutcome = totals.pending_outcome_count > 0;
+  const previousClosing = previous.totals.closing_percentage;
   const describePrevious = (value: string): string => t('reports.figure.previous', { value });
   const formatPoints = (points: number): string => t('reports.figure.points', { points: points.toFixed(1) });
 
@@ -47,7 +48,10 @@ export function TotalTiles({ report: { totals, previous, median_accept_s } }: { 
         label={t('reports.figure.closing')}
         value={formatPercentage(totals.closing_percentage)}
         change={toMetricChange(previous.closing_change_points, formatPoints)}
-        detail={`${formatSoldShare(totals)} · ${describePrevious(formatPercentage(previous.totals.closing_percentage))}`}
+        detail={joinDetails(
+          formatSoldShare(totals),
+          previousClosing === null ? undefined : describePrevious(formatPercentage(previousClosing)),
+        )}
       />
       <MetricTile
         icon="timer-outline"

@@ -28,15 +28,16 @@ export function joinDetails(...details: (string | undefined)[]): string {
 }
 
 /** The columns of the store and rep tables. */
-export function createClosingColumns(t: TFunction): FigureColumn<ReportCounts>[] {
+export function createClosingColumns(t: TFunction, rows: ReportCounts[]): FigureColumn<ReportCounts>[] {
+  const hasLongCounts = rows.some((row) => row.outcome_count >= 1000);
   return [
-    { label: t('reports.figure.traffic'), getValue: (row) => row.traffic_count, width: 60 },
+    { label: t('reports.figure.traffic'), getValue: (row) => row.traffic_count, width: 60, isEssential: true },
     ...createVisitTypeColumns(t),
     {
       label: t('reports.figure.sold'),
       getValue: (row) => row.sold_count,
       formatValue: formatSoldShare,
-      width: 116,
+      width: hasLongCounts ? 120 : 88,
       isEssential: true,
     },
     {

@@ -30,7 +30,7 @@ RESULT_COLUMNS = {
 }
 FAIRNESS_COLUMNS = {
     "Rep": "display_name",
-    "Hours on the floor": "floor_hours",
+    "Floor hours": "floor_hours",
     "Walk-ins per hour": "walk_ins_per_hour",
     **TYPE_COLUMNS,
     "Skips": "skip_count",
