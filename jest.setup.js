@@ -15,8 +15,15 @@ jest.mock('react-native-sound', () => {
   return Object.assign(Sound, { MAIN_BUNDLE: '/bundle', setCategory: jest.fn() });
 });
 
-// react-native-notifier mounts its hidden default banner, whose deprecated SafeAreaView would warn in every test file.
+const IGNORED_WARNING_PREFIXES = [
+  // react-native-notifier mounts its hidden default banner, which uses it.
+  'SafeAreaView has been deprecated',
+  // react-native-sortables passes dependency arrays on every platform.
+  '[Reanimated] Dependencies should only be used on the web',
+  // The mocked ScrollView has no native tag.
+  '[Reanimated] animatedRef is not initialized in useScrollOffset',
+];
 const printWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('SafeAreaView has been deprecated')) printWarning(message, ...details);
+  if (!IGNORED_WARNING_PREFIXES.some((prefix) => String(message).startsWith(prefix))) printWarning(message, ...details);
 };
