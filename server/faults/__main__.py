@@ -2,6 +2,7 @@
 
 import asyncio
 import shutil
+import signal
 import tempfile
 from collections.abc import Awaitable, Callable
 from pathlib import Path
@@ -74,7 +75,9 @@ def run_faults(
     seed: Annotated[int, typer.Option(help="Seeds the people's choices and the lost responses.")] = 1,
 ) -> None:
     directory = Path(tempfile.mkdtemp(prefix="floorturn-faults-"))
-    print(f"The run takes about four minutes. If it fails, its logs and database stay in {directory}", flush=True)
+    print(f"The run takes about three minutes. If it fails, its logs and database stay in {directory}", flush=True)
+    # Like Ctrl-C, SIGTERM must unwind the run, which stops the child processes.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     checklist = checks.Checklist()
     asyncio.run(run_day(Installation(directory, port), seed, checklist))
     if checklist.failure_count > 0:
