@@ -28,7 +28,8 @@ async def apply_overdue_changes(context: AppContext, store_ids: Iterable[UUID]) 
 
 async def expire_deadlines(context: AppContext) -> None:
     query = select(Up.store_id).where(has_up_state(UpState.PENDING), Up.accept_deadline_at <= context.clock())
-    async with context.session_factory() as session:
+    # Commits, because a rollback would discard the connection's prepared statements every second.
+    async with context.session_factory.begin() as session:
         store_ids = set(await session.scalars(query))
     await apply_overdue_changes(context, store_ids)
 

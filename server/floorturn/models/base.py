@@ -28,8 +28,8 @@ class Base(MappedAsDataclass, DeclarativeBase, kw_only=True, eq=False):
     type_annotation_map: ClassVar[dict[Any, Any]] = {
         str: Text,
         datetime: DateTime(timezone=True),
-        list[str]: ARRAY(Text),
-        list[UUID]: ARRAY(Uuid),
+        list[str]: ARRAY(Text, dimensions=1),
+        list[UUID]: ARRAY(Uuid, dimensions=1),
         StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
     }
 
