@@ -59,6 +59,14 @@ async def test_imported_rep_is_on_the_board(floor, admin):
     assert (await floor.get_rep("Maya Chen"))["state"] == "off"
 
 
+async def test_imported_rep_is_on_a_new_stores_board(admin):
+    read_json(await import_roster(admin, "Ana,ana,rep,Bay,"))
+
+    store = read_json(await admin.get("/stores"))[0]
+    board = read_json(await admin.get("/board", params={"store": store["id"]}))
+    assert [(rep["display_name"], rep["state"]) for rep in board["reps"]] == [("Ana", "off")]
+
+
 async def test_imported_user_signs_in_with_the_password_in_the_file(admin, client):
     [password_row] = read_password_rows(await import_roster(admin, MAYA))
 

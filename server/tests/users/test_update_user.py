@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from psycopg import AsyncConnection
 
 from floorturn.models import Role
 from tests.support.api_user import read_json
@@ -23,6 +24,27 @@ async def test_disabling_a_rep_with_a_pending_up_moves_the_up_to_the_next_rep(fl
 
     assert (await floor.get_up(up))["assigned_rep_id"] == floor.reps["B"].id
     assert await floor.get_queue() == ["B"]
+
+
+async def test_disabling_that_races_a_check_in_leaves_the_rep_out_of_the_queue(floor):
+    rep = floor.reps["A"]
+
+    _, response = await asyncio.gather(
+        rep.post("/queue/check-in", {"store_id": floor.store_id}), update_user(floor.manager, rep, disabled=True)
+    )
+
+    assert (response.status_code, await floor.get_queue()) == (200, [])
+
+
+@pytest.mark.parametrize("fields", [{"disabled": True}, {"role": "display"}, {"store_ids": []}])
+async def test_access_change_is_published_to_every_process(floor, admin, database_url, fields):
+    async with await AsyncConnection.connect(database_url, autocommit=True) as connection:
+        await connection.execute("LISTEN access_changed")
+
+        read_json(await update_user(admin, floor.reps["A"], **fields))
+
+        payloads = [notification.payload async for notification in connection.notifies(timeout=10, stop_after=1)]
+    assert payloads == [floor.reps["A"].id]
 
 
 async def test_disabled_users_next_request_returns_401(floor):

@@ -1,5 +1,6 @@
 """Decides what each row of a roster does. Nothing here performs I/O or changes a stored row."""
 
+from contextlib import suppress
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -35,16 +36,6 @@ def parse_role(text: str) -> Role:
     raise RowError(f"“{text[:40]}” isn't a role. {ROLE_CHOICES}" if text else f"The role is missing. {ROLE_CHOICES}")
 
 
-def find_email(row: RosterRow) -> str | None:
-    """A login that is an e-mail address is also the user's address, unless the row gives another."""
-    if row.email or "@" not in row.login:
-        return row.email
-    try:
-        return validate_email(row.login)[1]
-    except ValueError:
-        return None
-
-
 def parse_request(row: RosterRow) -> UserCreate:
     if row.has_extra_cells:
         raise RowError("This row has more cells than the header. Put quotes around a value that contains a separator.")
@@ -53,12 +44,14 @@ def parse_request(row: RosterRow) -> UserCreate:
     if not row.login:
         raise RowError("The login or e-mail is missing.")
     try:
-        return UserCreate(
-            auth_subject=row.login, display_name=row.name, email=find_email(row), role=parse_role(row.role)
-        )
+        request = UserCreate(auth_subject=row.login, display_name=row.name, email=row.email, role=parse_role(row.role))
     except ValidationError as error:
         detail = error.errors()[0]
         raise RowError(f"{FIELD_LABELS[str(detail['loc'][0])]}: {format_validation_message(detail)}") from error
+    if request.email is None and "@" in row.login:
+        with suppress(ValueError):  # A login may contain "@" without being an address.
+            _, request.email = validate_email(row.login)
+    return request
 
 
 @dataclass

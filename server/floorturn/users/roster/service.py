@@ -10,7 +10,7 @@ from floorturn.board.lock import REFRESH_OPTIONS, lock_board
 from floorturn.board.roster import add_rep_statuses
 from floorturn.context import UnitOfWork
 from floorturn.errors import InvalidInputError
-from floorturn.models import AuthSession, Region, Role, Store, User
+from floorturn.models import AuthSession, Region, RepStatus, Role, Store, User
 from floorturn.spreadsheets import format_csv
 from floorturn.stores.defaults import build_default_settings, build_store
 from floorturn.stores.regions import list_accessible_regions
@@ -106,12 +106,23 @@ def issue_passwords(plan: RosterPlan, users: list[User]) -> TextFileRead:
     return TextFileRead(file_name="floorturn-temporary-passwords.csv", content=format_csv([header, *rows]))
 
 
-async def update_boards(unit: UnitOfWork, plan: RosterPlan) -> None:
+async def save_plan(unit: UnitOfWork, plan: RosterPlan) -> None:
     region_ids = {store.id: region.id for store, region in plan.regions_by_store.items()}
     rep_ids_by_store: dict[UUID, list[UUID]] = {store_id: [] for store_id in region_ids}
     for user in plan.new_users:
         for store_id in get_floor_store_ids(user):
             rep_ids_by_store.setdefault(store_id, []).append(user.id)
+
+    unit.session.add_all([*plan.regions.new_entities, *plan.new_users])
+    now = unit.context.clock()
+    # No other transaction sees a new store before the commit, so its board needs no lock and is inserted in bulk.
+    for store in plan.stores.new_entities:
+        store.region_id = region_ids.get(store.id)
+        rep_ids = rep_ids_by_store.pop(store.id, [])
+        rep_statuses = [RepStatus(store_id=store.id, user_id=rep_id, state_changed_at=now) for rep_id in rep_ids]
+        unit.session.add_all([store, *build_default_settings(store.id), *rep_statuses])
+    await flush_users(unit.session)
+
     for store_id, rep_ids in sorted(rep_ids_by_store.items()):
         async with lock_board(unit, store_id, plan.importer) as board:
             board.store.region_id = board.store.region_id or region_ids.get(store_id)
@@ -132,12 +143,7 @@ async def import_roster(unit: UnitOfWork, importer: User, request: RosterImport)
     if request.reissue_passwords:
         password_users += await revoke_temporary_passwords(unit, plan.list_reissuable_users())
     passwords_file = await to_thread.run_sync(issue_passwords, plan, password_users)
-
-    unit.session.add_all([*plan.regions.new_entities, *new_stores, *plan.new_users])
-    for store in new_stores:
-        unit.session.add_all(build_default_settings(store.id))
-    await flush_users(unit.session)
-    await update_boards(unit, plan)
+    await save_plan(unit, plan)
     return RosterResultRead(
         created_user_count=len(plan.new_users),
         created_store_count=len(new_stores),

@@ -69,8 +69,7 @@ def read_text_tables(content: bytes) -> list[Table]:
     if text.count('"') % 2:
         raise RosterFileError('A quotation mark (") in this file is never closed. Close or remove it.')
     readers = [
-        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
-        for delimiter in DELIMITERS
+        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True) for delimiter in DELIMITERS
     ]
     return [Table(None, iterate_filled_rows(reader)) for reader in readers]
 
