@@ -15,15 +15,18 @@ interface BadgeProps {
   tone?: Tone;
   icon?: IconName;
   dot?: boolean;
+  /** Uses the primary fill instead of `tone`, for what needs an answer now. */
+  filled?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon, dot }: BadgeProps): ReactElement {
-  const { tones } = useTheme();
+export function Badge({ label, tone = 'neutral', icon, dot, filled }: BadgeProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const color = filled ? 'onFill' : tone;
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].tint }]}>
+    <View style={[styles.badge, { backgroundColor: filled ? colors.primaryFill : tones[tone].tint }]}>
       {dot && <StatusDot tone={tone} />}
-      {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="label" color={tone} style={styles.label}>
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
     </View>

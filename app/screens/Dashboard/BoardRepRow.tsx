@@ -69,7 +69,7 @@ function RepSubtitle({ rep, up, context, queuePosition }: BoardRepRowProps): Rea
 function RepBadges({ rep, isIdle, isInQueue }: { rep: BoardRepRead; isIdle: boolean; isInQueue: boolean }): ReactNode {
   const { t } = useTranslation();
   if (rep.accept_deadline_at) {
-    return <Badge tone="primary" icon="bell-ring" label={<Countdown deadline={rep.accept_deadline_at} />} />;
+    return <Badge filled icon="bell-ring" label={<Countdown deadline={rep.accept_deadline_at} />} />;
   }
   return (
     <>

@@ -54,9 +54,14 @@ export function RepColumn({ title, reps, emptyMessage, isQueue = false }: RepCol
   const { scale } = useDisplayScale();
   const [listHeight, setListHeight] = useState<number | null>(null);
   const fittingRowCount = listHeight === null ? reps.length : (listHeight / scale + ROW_GAP) / (ROW_HEIGHT + ROW_GAP);
-  const pageSize = Math.max(1, Math.floor(fittingRowCount));
-  const pageCount = Math.max(1, Math.ceil(reps.length / pageSize));
+  const rowCount = Math.max(1, Math.floor(fittingRowCount));
+  // The front of the queue stays on every page.
+  const pinnedCount = isQueue ? Math.floor(rowCount / 2) : 0;
+  const pageSize = rowCount - pinnedCount;
+  const pageCount = Math.max(1, Math.ceil((reps.length - pinnedCount) / pageSize));
   const pageIndex = useClockValue((nowMs) => Math.floor(nowMs / PAGE_DURATION_MS) % pageCount);
+  const pageStart = pinnedCount + pageIndex * pageSize;
+  const visibleReps = [...reps.slice(0, pinnedCount), ...reps.slice(pageStart, pageStart + pageSize)];
   const rowStyle = {
     height: ROW_HEIGHT * scale,
     borderRadius: 20 * scale,
@@ -80,7 +85,7 @@ export function RepColumn({ title, reps, emptyMessage, isQueue = false }: RepCol
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         style={[styles.list, { gap: ROW_GAP * scale }]}
       >
-        {reps.slice(pageIndex * pageSize, (pageIndex + 1) * pageSize).map((rep) => (
+        {visibleReps.map((rep) => (
           <FadeIn
             key={rep.user_id}
             style={[

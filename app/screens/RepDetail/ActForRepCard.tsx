@@ -82,7 +82,7 @@ export function ActForRepCard({ storeId, rep }: { storeId: string; rep: BoardRep
         title={t('floor.repDetail.actFor', { name })}
         accessory={
           rep.accept_deadline_at && (
-            <Badge tone="primary" icon="bell-ring" label={<Countdown deadline={rep.accept_deadline_at} />} />
+            <Badge filled icon="bell-ring" label={<Countdown deadline={rep.accept_deadline_at} />} />
           )
         }
       />
