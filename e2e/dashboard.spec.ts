@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
 import { confirmWithReason, listQueueNames } from './support/floor';
+import { dragRowUp } from './support/sortableList';
 import { checkIn, createUp } from './support/visits';
 
 const REP_NAMES = ['Maya Chen', 'Luis Ortega', 'Dana Brooks'] as const;
-const DRAG_STEP_COUNT = 12;
 
 /** Moves the server's clock, as the page sees it, forward from the next response on. */
 async function shiftServerTime(page: Page, offsetMinutes: number): Promise<void> {
@@ -17,40 +17,6 @@ async function shiftServerTime(page: Page, offsetMinutes: number): Promise<void>
       await route.fulfill({ response, headers: { ...response.headers(), 'x-server-time': serverTime } });
     },
   );
-}
-
-async function getHandleCenter(page: Page, repName: string): Promise<{ x: number; y: number }> {
-  const handle = page.getByRole('button', { name: `Reorder ${repName}` });
-  // A trial hover waits until the row has stopped moving.
-  await handle.hover({ trial: true });
-  return handle.evaluate((element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
-}
-
-/** Presses Dana's handle and moves it over Maya's row, without releasing it. */
-async function dragLastRepToFront(
-  page: Page,
-  sendPointerEvent: (phase: 'start' | 'move', point: { x: number; y: number }) => Promise<unknown>,
-): Promise<void> {
-  const target = await getHandleCenter(page, 'Maya Chen');
-  const start = await getHandleCenter(page, 'Dana Brooks');
-  await sendPointerEvent('start', start);
-  for (let step = 1; step <= DRAG_STEP_COUNT; step += 1) {
-    await sendPointerEvent('move', { x: start.x, y: start.y + ((target.y - 10 - start.y) * step) / DRAG_STEP_COUNT });
-    await page.evaluate(() => new Promise(requestAnimationFrame));
-  }
-  await expect.poll(async () => (await getHandleCenter(page, 'Maya Chen')).y).toBeGreaterThan(target.y + 30);
-}
-
-function dragWithMouse(page: Page): Promise<void> {
-  return dragLastRepToFront(page, async (phase, { x, y }) => {
-    await page.mouse.move(x, y);
-    if (phase === 'start') {
-      await page.mouse.down();
-    }
-  });
 }
 
 test('acceptance 7: a rep is idle after 121 minutes without an up, and not after 118', async ({
@@ -76,7 +42,7 @@ test('a mouse drag reorders the queue', async ({ organization, openApp }) => {
   await checkIn(store, ...reps);
   const page = await openApp(manager, DESKTOP);
 
-  await dragWithMouse(page);
+  await dragRowUp(page, 'Dana Brooks', 'Maya Chen');
   await page.mouse.up();
   await confirmWithReason(page, 'Covered a delivery', 'Move');
 
@@ -91,7 +57,7 @@ test('a touch drag reorders the queue', async ({ organization, openApp }) => {
   const page = await openApp(manager, { hasTouch: true, isMobile: true });
   const session = await page.context().newCDPSession(page);
 
-  await dragLastRepToFront(page, (phase, point) =>
+  await dragRowUp(page, 'Dana Brooks', 'Maya Chen', (phase, point) =>
     session.send('Input.dispatchTouchEvent', {
       type: phase === 'start' ? 'touchStart' : 'touchMove',
       touchPoints: [point],
@@ -111,7 +77,7 @@ test('a board change leaves a drag alone, and its 409 reloads the queue', async 
   const page = await openApp(manager);
   const omarHandle = page.getByRole('button', { name: 'Reorder Omar Haddad' });
 
-  await dragWithMouse(page);
+  await dragRowUp(page, 'Dana Brooks', 'Maya Chen');
   await checkIn(store, omar);
   await expect(page.getByText('Live · 4 on the floor')).toBeVisible();
   await expect(omarHandle).toBeHidden();

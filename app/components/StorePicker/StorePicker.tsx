@@ -13,11 +13,6 @@ export function StorePicker(): ReactElement | null {
     return null;
   }
   return (
-    <PickerPill
-      title={t('floor.store')}
-      options={stores.map(toStoreOption)}
-      value={store?.id}
-      onChange={selectStore}
-    />
+    <PickerPill title={t('floor.store')} options={stores.map(toStoreOption)} value={store?.id} onChange={selectStore} />
   );
 }

@@ -39,12 +39,7 @@ export function DisplayHeader({ store }: { store: StoreRead | undefined }): Reac
         {store?.name ?? t('common.appName')}
       </DisplayText>
       {isSoundLocked && (
-        <Button
-          size="pill"
-          icon="volume-high"
-          label={t('display.enableSound')}
-          onPress={enableSound}
-        />
+        <Button size="pill" icon="volume-high" label={t('display.enableSound')} onPress={enableSound} />
       )}
       <StorePicker />
       <DisplayText size={48} variant="figure">
