@@ -69,7 +69,7 @@ export function TrafficPlot({ buckets, width, height }: TrafficPlotProps): React
 
   return (
     <>
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+      <Svg width={width} height={height} style={styles.plot}>
         {ticks.map((tick) => (
           <Fragment key={tick}>
             <Line x1={left} x2={width} y1={yScale(tick)} y2={yScale(tick)} stroke={colors.border} />
@@ -117,6 +117,7 @@ export function TrafficPlot({ buckets, width, height }: TrafficPlotProps): React
 }
 
 const styles = StyleSheet.create({
+  plot: { position: 'absolute' },
   targets: { flex: 1, flexDirection: 'row' },
   target: { flex: 1, outlineWidth: 0 },
 });
