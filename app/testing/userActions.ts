@@ -17,6 +17,6 @@ export async function fillField(label: string, text: string): Promise<void> {
 }
 
 export async function setSwitch(name: string, value: boolean): Promise<void> {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
   await advanceTime(0);
 }

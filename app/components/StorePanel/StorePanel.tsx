@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateStoreMutation, useListRegionsQuery, useUpdateStoreMutation, type StoreRead } from '@/api/generated';
 import { FormPanel } from '@/components/FormPanel/FormPanel';
+import { useFormPanel } from '@/components/FormPanel/useFormPanel';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { SelectField } from '@/components/SelectField/SelectField';
 import { TimezoneField } from '@/components/TimezoneField/TimezoneField';
 import { showToast } from '@/components/Toast/showToast';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { pickChangedValues } from '@/utils/pickChangedValues';
 import { getDeviceTimezone } from '@/utils/timezones';
 
@@ -32,9 +32,9 @@ export function StorePanel({ store, onClose, renderActions }: StorePanelProps): 
       region_id: store?.region_id ?? '',
     },
   });
-  const { dirtyFields, errors, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
 
-  const submitForm = useFormSubmit(form, async (values) => {
+  const panelProps = useFormPanel(form, async (values) => {
     const fields = { ...values, region_id: values.region_id || null };
     const { name } = store
       ? await updateStore({ storeId: store.id, storeUpdate: pickChangedValues(fields, dirtyFields) }).unwrap()
@@ -47,10 +47,7 @@ export function StorePanel({ store, onClose, renderActions }: StorePanelProps): 
     <FormPanel
       title={t(store ? 'manage.store.edit' : 'manage.store.new')}
       submitLabel={t(store ? 'common.save' : 'manage.store.create')}
-      loading={isSubmitting}
-      error={errors.root?.message}
-      hasUnsavedInput={isDirty}
-      onSubmit={submitForm}
+      {...panelProps}
       onClose={onClose}
     >
       <FormTextField
@@ -60,7 +57,7 @@ export function StorePanel({ store, onClose, renderActions }: StorePanelProps): 
         label={t('manage.store.name')}
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={panelProps.onSubmit}
       />
       <Controller
         control={form.control}

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useCopySettingsMutation, type SettingsCopy, type StoreRead } from '@/api/generated';
 import { Banner } from '@/components/Banner/Banner';
 import { FormPanel } from '@/components/FormPanel/FormPanel';
+import { useFormPanel } from '@/components/FormPanel/useFormPanel';
 import { MultiSelectField } from '@/components/MultiSelectField/MultiSelectField';
 import { showToast } from '@/components/Toast/showToast';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { toStoreOption } from '@/utils/describeStore';
 
 interface CopySettingsPanelProps {
@@ -20,9 +20,8 @@ export function CopySettingsPanel({ source, stores, onClose }: CopySettingsPanel
   const { t } = useTranslation();
   const [copySettings] = useCopySettingsMutation();
   const form = useForm<SettingsCopy>({ defaultValues: { store_ids: [] } });
-  const { errors, isDirty, isSubmitting } = form.formState;
 
-  const submitForm = useFormSubmit(form, async (settingsCopy) => {
+  const panelProps = useFormPanel(form, async (settingsCopy) => {
     await copySettings({ storeId: source.id, settingsCopy }).unwrap();
     showToast({ title: t('manage.copy.done', { count: settingsCopy.store_ids.length }) });
     onClose();
@@ -33,10 +32,7 @@ export function CopySettingsPanel({ source, stores, onClose }: CopySettingsPanel
       title={t('manage.copy.title')}
       subtitle={t('manage.copy.from', { name: source.name })}
       submitLabel={t('manage.copy.submit')}
-      loading={isSubmitting}
-      error={errors.root?.message}
-      hasUnsavedInput={isDirty}
-      onSubmit={submitForm}
+      {...panelProps}
       onClose={onClose}
     >
       <Controller

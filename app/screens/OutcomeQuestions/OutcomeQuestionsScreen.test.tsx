@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildStoreQuestion, STORE_MANAGER } from '@/testing/adminFactories';
 import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
@@ -72,8 +72,8 @@ test('choosing a sold answer makes the question required', async () => {
   const { fakeApi } = await openQuestions();
   await pressControl(/Yes \/ no/);
   await pressControl(/^Counts as sold/);
-  // The first Yes is in the preview, behind the panel.
-  fireEvent.press(screen.getAllByRole('radio', { name: 'Yes' })[1]);
+  // The preview, behind the panel, has a Yes too.
+  fireEvent.press(within(screen.getByLabelText('Edit question')).getByRole('radio', { name: 'Yes' }));
 
   await pressControl('Save');
 

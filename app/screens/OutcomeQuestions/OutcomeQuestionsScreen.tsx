@@ -1,10 +1,9 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { useListQuestionsQuery, type QuestionRead } from '@/api/generated';
+import { useListQuestionsQuery, type QuestionRead, type StoreRead } from '@/api/generated';
 import { Button } from '@/components/Button/Button';
 import { Columns } from '@/components/Columns/Columns';
 import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
@@ -13,9 +12,8 @@ import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
 import { Section } from '@/components/Section/Section';
 import { SortableList } from '@/components/SortableList/SortableList';
-import { StoreFallback } from '@/components/StoreFallback/StoreFallback';
+import { StoreGate } from '@/components/StoreGate/StoreGate';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useSelectedStore } from '@/hooks/useSelectedStore';
 import type { StackScreenProps } from '@/navigation/types';
 
 import { FormPreview } from './FormPreview';
@@ -23,12 +21,11 @@ import { QuestionPanel } from './QuestionPanel';
 import { QuestionRow } from './QuestionRow';
 import { useReorderQuestions } from './useReorderQuestions';
 
-export function OutcomeQuestionsScreen({ navigation }: StackScreenProps<'OutcomeQuestions'>): ReactElement {
+function StoreQuestions({ store, onBack }: { store: StoreRead; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const scrollRef = useAnimatedRef<ScrollView>();
-  const { store } = useSelectedStore();
-  const questionsQuery = useListQuestionsQuery(store ? { storeId: store.id } : skipToken);
+  const questionsQuery = useListQuestionsQuery({ storeId: store.id });
   const reorderQuestions = useReorderQuestions();
   const [panel, setPanel] = useState<{ question?: QuestionRead } | null>(null);
 
@@ -37,12 +34,11 @@ export function OutcomeQuestionsScreen({ navigation }: StackScreenProps<'Outcome
   const inactiveQuestions = questions?.filter(({ active }) => !active) ?? [];
 
   return (
-    <Screen scrollRef={scrollRef} onRefresh={store && questionsQuery.refetch}>
-      <PageHeader title={t('navigation.outcomeQuestions')} subtitle={store?.name} onBack={navigation.goBack} />
+    <Screen scrollRef={scrollRef} onRefresh={questionsQuery.refetch}>
+      <PageHeader title={t('navigation.outcomeQuestions')} subtitle={store.name} onBack={onBack} />
       {isOffline && <OfflineBanner lastUpdatedAt={questionsQuery.fulfilledTimeStamp} />}
-      {!store && <StoreFallback />}
-      {store && !questions && <QueryFallback query={questionsQuery} />}
-      {store && questions && (
+      {!questions && <QueryFallback query={questionsQuery} />}
+      {questions && (
         <Columns>
           <>
             <Section title={t('manage.questions.active')} detail={t('manage.questions.dragHint')}>
@@ -76,7 +72,16 @@ export function OutcomeQuestionsScreen({ navigation }: StackScreenProps<'Outcome
           <FormPreview questions={activeQuestions} />
         </Columns>
       )}
-      {store && panel && <QuestionPanel storeId={store.id} question={panel.question} onClose={() => setPanel(null)} />}
+      {panel && <QuestionPanel storeId={store.id} question={panel.question} onClose={() => setPanel(null)} />}
     </Screen>
+  );
+}
+
+export function OutcomeQuestionsScreen({ navigation }: StackScreenProps<'OutcomeQuestions'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StoreGate title={t('navigation.outcomeQuestions')} onBack={navigation.goBack}>
+      {(store) => <StoreQuestions store={store} onBack={navigation.goBack} />}
+    </StoreGate>
   );
 }

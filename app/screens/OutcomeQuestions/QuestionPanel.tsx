@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useCreateQuestionMutation, useUpdateQuestionMutation, type QuestionRead } from '@/api/generated';
 import { ChoiceGroup } from '@/components/ChoiceGroup/ChoiceGroup';
 import { FormPanel } from '@/components/FormPanel/FormPanel';
+import { useFormPanel } from '@/components/FormPanel/useFormPanel';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { MenuGroup } from '@/components/MenuGroup/MenuGroup';
 import { SelectField } from '@/components/SelectField/SelectField';
 import { SwitchRow } from '@/components/SwitchRow/SwitchRow';
 import { showToast } from '@/components/Toast/showToast';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 import { OptionsField } from './OptionsField';
 import { listFilledOptions, toFormValues, toRequest } from './questionForm';
@@ -31,7 +31,7 @@ export function QuestionPanel({ storeId, question, onClose }: QuestionPanelProps
   const [defaultValues] = useState(() => toFormValues(question));
   const form = useForm({ defaultValues });
   const { control } = form;
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors } = form.formState;
   const [type, options, soldKey] = useWatch({ control, name: ['type', 'options', 'counts_as_sold_value'] });
 
   const answerChoices =
@@ -50,7 +50,7 @@ export function QuestionPanel({ storeId, question, onClose }: QuestionPanelProps
     }
   }
 
-  const submitForm = useFormSubmit(form, async (values) => {
+  const panelProps = useFormPanel(form, async (values) => {
     const { label } = question
       ? await updateQuestion({ questionId: question.id, questionUpdate: toRequest(values) }).unwrap()
       : await createQuestion({ storeId, questionCreate: toRequest(values) }).unwrap();
@@ -63,13 +63,11 @@ export function QuestionPanel({ storeId, question, onClose }: QuestionPanelProps
       title={t(question ? 'manage.questions.edit' : 'manage.questions.new')}
       subtitle={question && t('manage.questions.editHint')}
       submitLabel={t('common.save')}
-      loading={isSubmitting}
+      {...panelProps}
       error={
         (errors.root ?? errors.required ?? errors.active)?.message ??
         (hasPickerError ? t('manage.checkFields') : undefined)
       }
-      hasUnsavedInput={isDirty}
-      onSubmit={submitForm}
       onClose={onClose}
     >
       <FormTextField

@@ -1,29 +1,26 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGetRulesQuery } from '@/api/generated';
+import { useGetRulesQuery, type StoreRead } from '@/api/generated';
 import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
-import { StoreFallback } from '@/components/StoreFallback/StoreFallback';
+import { StoreGate } from '@/components/StoreGate/StoreGate';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { useSelectedStore } from '@/hooks/useSelectedStore';
 import type { StackScreenProps } from '@/navigation/types';
 
 import { RulesForm } from './RulesForm';
 
-export function RulesScreen({ navigation }: StackScreenProps<'Rules'>): ReactElement {
+function StoreRules({ store, onBack }: { store: StoreRead; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { store } = useSelectedStore();
-  const rulesQuery = useGetRulesQuery(store ? { storeId: store.id } : skipToken);
+  const rulesQuery = useGetRulesQuery({ storeId: store.id });
   const rules = rulesQuery.currentData;
 
   const header = (
     <>
-      <PageHeader title={t('navigation.rules')} subtitle={store?.name} onBack={navigation.goBack} />
+      <PageHeader title={t('navigation.rules')} subtitle={store.name} onBack={onBack} />
       {isOffline && <OfflineBanner lastUpdatedAt={rulesQuery.fulfilledTimeStamp} />}
     </>
   );
@@ -32,9 +29,18 @@ export function RulesScreen({ navigation }: StackScreenProps<'Rules'>): ReactEle
     return (
       <Screen width="form">
         {header}
-        {store ? <QueryFallback query={rulesQuery} /> : <StoreFallback />}
+        <QueryFallback query={rulesQuery} />
       </Screen>
     );
   }
   return <RulesForm key={rules.store_id} header={header} rules={rules} onRefresh={rulesQuery.refetch} />;
+}
+
+export function RulesScreen({ navigation }: StackScreenProps<'Rules'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StoreGate title={t('navigation.rules')} onBack={navigation.goBack}>
+      {(store) => <StoreRules store={store} onBack={navigation.goBack} />}
+    </StoreGate>
+  );
 }

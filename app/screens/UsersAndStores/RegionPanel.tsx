@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateRegionMutation, useRenameRegionMutation, type RegionRead } from '@/api/generated';
 import { FormPanel } from '@/components/FormPanel/FormPanel';
+import { useFormPanel } from '@/components/FormPanel/useFormPanel';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { showToast } from '@/components/Toast/showToast';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 
 interface RegionPanelProps {
   /** The region to rename. Without it, the panel creates one. */
@@ -19,9 +19,8 @@ export function RegionPanel({ region, onClose }: RegionPanelProps): ReactElement
   const [createRegion] = useCreateRegionMutation();
   const [renameRegion] = useRenameRegionMutation();
   const form = useForm({ defaultValues: { name: region?.name ?? '' } });
-  const { errors, isDirty, isSubmitting } = form.formState;
 
-  const submitForm = useFormSubmit(form, async (regionWrite) => {
+  const panelProps = useFormPanel(form, async (regionWrite) => {
     const request = region ? renameRegion({ regionId: region.id, regionWrite }) : createRegion({ regionWrite });
     const { name } = await request.unwrap();
     showToast({ title: t(region ? 'manage.saved' : 'manage.added', { name }) });
@@ -32,10 +31,7 @@ export function RegionPanel({ region, onClose }: RegionPanelProps): ReactElement
     <FormPanel
       title={t(region ? 'manage.region.edit' : 'manage.region.new')}
       submitLabel={t(region ? 'common.save' : 'manage.region.create')}
-      loading={isSubmitting}
-      error={errors.root?.message}
-      hasUnsavedInput={isDirty}
-      onSubmit={submitForm}
+      {...panelProps}
       onClose={onClose}
     >
       <FormTextField
@@ -46,7 +42,7 @@ export function RegionPanel({ region, onClose }: RegionPanelProps): ReactElement
         hint={t('manage.region.nameHint')}
         autoCapitalize="words"
         enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={panelProps.onSubmit}
       />
     </FormPanel>
   );

@@ -11,9 +11,9 @@ import {
   type UserRead,
 } from '@/api/generated';
 import { FormPanel } from '@/components/FormPanel/FormPanel';
+import { useFormPanel } from '@/components/FormPanel/useFormPanel';
 import { showToast } from '@/components/Toast/showToast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { pickChangedValues } from '@/utils/pickChangedValues';
 
 import { Credentials } from './Credentials';
@@ -45,9 +45,9 @@ export function UserPanel({ user, stores, regions, defaultStoreId, onClose }: Us
       region_ids: user?.region_ids ?? [],
     },
   });
-  const { dirtyFields, errors, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, errors, isDirty } = form.formState;
 
-  const submitForm = useFormSubmit(form, async (values) => {
+  const panelProps = useFormPanel(form, async (values) => {
     if (!user) {
       setCredentials(await createUser({ userCreate: values }).unwrap());
       return;
@@ -79,13 +79,11 @@ export function UserPanel({ user, stores, regions, defaultStoreId, onClose }: Us
     <FormPanel
       title={t(user ? 'manage.users.edit' : 'manage.users.new')}
       submitLabel={t(user ? 'common.save' : 'manage.users.create')}
-      loading={isSubmitting}
+      {...panelProps}
       error={errors.root?.message ?? (errors.store_ids || errors.region_ids ? t('manage.checkFields') : undefined)}
-      hasUnsavedInput={isDirty}
-      onSubmit={submitForm}
       onClose={onClose}
     >
-      <UserFields form={form} stores={stores} regions={regions} onSubmit={submitForm} />
+      <UserFields form={form} stores={stores} regions={regions} onSubmit={panelProps.onSubmit} />
       {user && user.id !== currentUser.id && (
         <UserActions user={user} hasUnsavedInput={isDirty} onPasswordReset={setCredentials} onDone={onClose} />
       )}
