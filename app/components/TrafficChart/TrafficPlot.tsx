@@ -69,7 +69,7 @@ export function TrafficPlot({ buckets, width, height }: TrafficPlotProps): React
 
   return (
     <>
-      <Svg width={width} height={height} style={styles.plot}>
+      <Svg width={width} height={height}>
         {ticks.map((tick) => (
           <Fragment key={tick}>
             <Line x1={left} x2={width} y1={yScale(tick)} y2={yScale(tick)} stroke={colors.border} />
@@ -92,7 +92,7 @@ export function TrafficPlot({ buckets, width, height }: TrafficPlotProps): React
           </Fragment>
         ))}
       </Svg>
-      <View style={[styles.targets, { marginLeft: left }]}>
+      <View style={[StyleSheet.absoluteFill, styles.targets, { left }]}>
         {buckets.map((_, index) => (
           <Pressable
             key={index}
@@ -117,7 +117,6 @@ export function TrafficPlot({ buckets, width, height }: TrafficPlotProps): React
 }
 
 const styles = StyleSheet.create({
-  plot: { position: 'absolute' },
-  targets: { flex: 1, flexDirection: 'row' },
+  targets: { flexDirection: 'row' },
   target: { flex: 1, outlineWidth: 0 },
 });
