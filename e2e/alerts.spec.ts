@@ -1,24 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test as base } from './support/fixtures';
-import type { TestOrganization } from './support/organization';
-import { blockBoardSocket, checkIn, createUp } from './support/visits';
+import { expect } from './support/fixtures';
+import { test } from './support/repFixtures';
+import { blockBoardSocket, createUp } from './support/visits';
 
 const TEN_MINUTES_MS = 600_000;
-
-async function createQueue(organization: TestOrganization) {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
-  await checkIn(store, maya);
-  return { store, manager, maya };
-}
-
-const test = base.extend<{ floor: Awaited<ReturnType<typeof createQueue>> }>({
-  floor: async ({ organization }, use) => use(await createQueue(organization)),
-});
 
 test('the socket alone brings the card', async ({ floor: { store, manager, maya }, openApp }) => {
   const page = await openApp(maya);

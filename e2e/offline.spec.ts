@@ -2,9 +2,10 @@ import type { Page, Route } from '@playwright/test';
 
 import type { QueueEventPage, StoreRead, UpDetailRead, UpRead } from '@/api/generated';
 
-import { expect, test } from './support/fixtures';
+import { expect } from './support/fixtures';
 import type { TestUser } from './support/organization';
-import { checkIn, createFinishedUp, createUp, submitOutcome } from './support/visits';
+import { test } from './support/repFixtures';
+import { createFinishedUp, createUp, submitOutcome } from './support/visits';
 
 const OFFLINE_BANNER = 'Offline – not in rotation updates';
 
@@ -28,12 +29,8 @@ async function expectOneSale(manager: TestUser, store: StoreRead, up: UpRead): P
   expect(events.filter(({ kind }) => kind === 'outcome')).toHaveLength(1);
 }
 
-test('an outcome submitted offline survives a reload and is stored once', async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
+test('an outcome submitted offline survives a reload and is stored once', async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   const up = await createFinishedUp(manager, store, maya);
   const page = await openApp(maya);
   await expect(page.getByRole('button', { name: 'Submit' })).toBeVisible();
@@ -51,12 +48,8 @@ test('an outcome submitted offline survives a reload and is stored once', async 
   await expectOneSale(manager, store, up);
 });
 
-test('an outcome whose response is lost after the commit is stored once', async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
+test('an outcome whose response is lost after the commit is stored once', async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   const up = await createFinishedUp(manager, store, maya);
   const page = await openApp(maya);
   const dropResponse = async (route: Route) => {
@@ -73,12 +66,8 @@ test('an outcome whose response is lost after the commit is stored once', async 
   await expectOneSale(manager, store, up);
 });
 
-test('an outcome queued in one tab is known to the other', async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
+test('an outcome queued in one tab is known to the other', async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   await createFinishedUp(manager, store, maya);
   const page = await openApp(maya);
   await expect(page.getByRole('button', { name: 'Submit' })).toBeVisible();
@@ -92,13 +81,8 @@ test('an outcome queued in one tab is known to the other', async ({ organization
   await expect(otherPage.getByText('Your answers are saved on this device')).toBeVisible();
 });
 
-test('without a network, Accept is disabled until it returns', async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
-  await checkIn(store, maya);
+test('without a network, Accept is disabled until it returns', async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   await createUp(manager, store);
   const page = await openApp(maya);
   const acceptButton = page.getByRole('button', { name: 'Accept' });

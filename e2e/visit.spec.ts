@@ -1,6 +1,7 @@
 import type { UpDetailRead } from '@/api/generated';
 
-import { DESKTOP, expect, expectAccessible, test } from './support/fixtures';
+import { DESKTOP, expect, expectAccessible } from './support/fixtures';
+import { test } from './support/repFixtures';
 import { checkIn, createFinishedUp, createUp, submitOutcome } from './support/visits';
 
 test('a manager and two reps run a whole visit', async ({ organization, openApp }) => {
@@ -32,14 +33,9 @@ test('a manager and two reps run a whole visit', async ({ organization, openApp 
   await expect(managerPage.getByText('100.0%')).toBeVisible();
 });
 
-test("the rep's screens are accessible", async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
+test("the rep's screens are accessible", async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   await manager.callApi(`PATCH /stores/${store.id}/rules`, { accept_timeout_s: 300 });
-  await checkIn(store, maya);
   const page = await openApp(maya, { reducedMotion: 'reduce' });
   await expect(page.getByText("You're next")).toBeVisible();
   await expectAccessible(page);
@@ -62,13 +58,8 @@ test("the rep's screens are accessible", async ({ organization, openApp }) => {
   await expectAccessible(page);
 });
 
-test('a note saves itself, and the start page reopens the visit', async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
-  await checkIn(store, maya);
+test('a note saves itself, and the start page reopens the visit', async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   const up = await createUp(manager, store);
   await maya.callApi(`POST /ups/${up.id}/accept`);
   const page = await openApp(maya);
@@ -83,12 +74,8 @@ test('a note saves itself, and the start page reopens the visit', async ({ organ
   });
 });
 
-test('a half-filled outcome form survives a reload', async ({ organization, openApp }) => {
-  const {
-    store,
-    manager,
-    reps: [maya],
-  } = await organization.createFloor(['Maya Chen']);
+test('a half-filled outcome form survives a reload', async ({ floor, openApp }) => {
+  const { store, manager, maya } = floor;
   await createFinishedUp(manager, store, maya);
   const page = await openApp(maya);
   await page.getByRole('radio', { name: 'Coming back' }).click();

@@ -6,8 +6,7 @@ import { subscribeToForeground } from '@/device/foreground';
 import { subscribeToNetwork } from '@/device/network';
 import { connectionChanged } from '@/store/connectionSlice';
 import type { AppStore } from '@/store/createAppStore';
-import { shareOutboxAcrossTabs } from '@/store/shareOutboxAcrossTabs';
-import { shareSessionAcrossTabs } from '@/store/shareSessionAcrossTabs';
+import { shareAcrossTabs } from '@/store/shareAcrossTabs';
 
 import { useAppDependencies } from './useAppDependencies';
 import { useIsOffline } from './useIsOffline';
@@ -24,8 +23,7 @@ export function useStoreSubscriptions(): void {
 
   useGetHealthQuery(undefined, { skip: !isOffline, pollingInterval: HEALTH_POLL_INTERVAL_MS });
 
-  useEffect(() => shareSessionAcrossTabs(store), [store]);
-  useEffect(() => shareOutboxAcrossTabs(store), [store]);
+  useEffect(() => shareAcrossTabs(store), [store]);
 
   useEffect(
     () => subscribeToForeground((isForeground) => store.dispatch(isForeground ? onFocus() : onFocusLost())),

@@ -1,4 +1,11 @@
-import { configureStore, createListenerMiddleware, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  configureStore,
+  createListenerMiddleware,
+  SHOULD_AUTOBATCH,
+  type Middleware,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
 import { PERSIST, REHYDRATE } from 'redux-persist';
 
@@ -12,6 +19,14 @@ import { selectSession, sessionEnded, sessionReceived } from './authSlice';
 import { boardsSlice } from './boardsSlice';
 import { connectionChanged, selectIsOffline } from './connectionSlice';
 import { createPersistedReducer, type RootState } from './rootReducer';
+
+/** A batched action notifies subscribers on the next frame, which a hidden tab delays by up to a second. */
+const unbatchBoardResponses: Middleware = () => (next) => (action) =>
+  next(
+    api.endpoints.getBoard.matchFulfilled(action)
+      ? { ...action, meta: { ...action.meta, [SHOULD_AUTOBATCH]: false } }
+      : action,
+  );
 
 export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
   const httpClient = createHttpClient({ apiUrl, adapter, onReachabilityChange: reportReachability });
@@ -37,7 +52,7 @@ export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
         serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoredPaths: [api.reducerPath, boardsSlice.name] },
       })
         .prepend(listeners.middleware)
-        .concat(api.middleware),
+        .concat(api.middleware, unbatchBoardResponses),
   });
 
   function reportReachability(isReachable: boolean): void {

@@ -11,7 +11,6 @@ import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { ElapsedTime } from '@/components/ElapsedTime/ElapsedTime';
-import { IconButton } from '@/components/IconButton/IconButton';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
@@ -86,14 +85,7 @@ export function InVisitScreen({ navigation, route }: StackScreenProps<'InVisit'>
         subtitle={
           board && up?.accepted_at && t('rep.visit.since', { time: formatTimestamp(up.accepted_at, board.timezone) })
         }
-        actions={
-          <IconButton
-            icon="chevron-down"
-            filled
-            label={t('rep.visit.showQueue')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-          />
-        }
+        onBack={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
       <StaleDataBanner feed={floor} />
       {up?.accepted_at ? (
@@ -101,7 +93,9 @@ export function InVisitScreen({ navigation, route }: StackScreenProps<'InVisit'>
           <TimerCard up={up} since={up.accepted_at} />
           <VisitDetailsFields up={up} />
         </>
-      ) : (<QueryFallback query={floor} />)}
+      ) : (
+        <QueryFallback query={floor} />
+      )}
     </Screen>
   );
 }

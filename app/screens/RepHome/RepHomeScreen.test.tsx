@@ -1,6 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { getNotificationPermission, openNotificationSettings, requestNotificationPermission } from '@/device/notifications';
+import {
+  getNotificationPermission,
+  openNotificationSettings,
+  requestNotificationPermission,
+} from '@/device/notifications';
 import { unlockAudio } from '@/device/sound';
 import { buildBoard, buildBoardRep, buildUp } from '@/testing/boardFactories';
 import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
@@ -38,7 +42,13 @@ describe('status', () => {
   });
 
   test("today's closing percentage comes with its counts", async () => {
-    const results = { traffic_count: 3, outcome_count: 3, sold_count: 1, pending_outcome_count: 0, closing_percentage: 33.3 };
+    const results = {
+      traffic_count: 3,
+      outcome_count: 3,
+      sold_count: 1,
+      pending_outcome_count: 0,
+      closing_percentage: 33.3,
+    };
 
     await renderApp({ responses: { getBoard: buildRepBoard({}, { results }) } });
 
@@ -65,7 +75,7 @@ describe('status', () => {
     const rep = { state: 'with_customer', queue_position: 2, is_eligible: false, is_turn_held: true } as const;
     await renderApp({ responses: { getBoard: buildRepBoard(rep, { ups: [buildAcceptedUp()] }) } });
 
-    await pressButton('Show the queue');
+    await pressButton('Back');
 
     expect(screen.getByText('Your turn is held at #2.')).toBeOnTheScreen();
   });

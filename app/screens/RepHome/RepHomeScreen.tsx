@@ -82,9 +82,9 @@ export function RepHomeScreen(): ReactElement {
             {pendingUp ? <PendingUpCard key={pendingUp.id} up={pendingUp} /> : <StatusCard floor={floor} rep={rep} />}
             {!isCompact && actions}
             <TurnNotice board={board} rep={rep} />
+            <ReservedUps board={board} rep={rep} />
             <NotificationWarning notifications={notifications} isCheckedIn={rep.state !== 'off'} />
             <TodayTiles results={board.results} />
-            <ReservedUps board={board} rep={rep} />
             <PendingOutcomes board={board} />
           </>
           <QueueSection board={board} />
