@@ -8,7 +8,7 @@ from datetime import UTC, datetime
 from time import monotonic
 
 import psycopg
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy import exc
 
 OUTAGE_LOG_INTERVAL_S = 60
 # Connection exceptions, shutdown or startup in progress, and too many connections.
@@ -49,24 +49,34 @@ class JsonFormatter(logging.Formatter):
         return json.dumps(entry)
 
 
+def get_outage_summary(error: BaseException | None) -> str | None:
+    if isinstance(error, exc.TimeoutError):
+        return "No database connection became free"
+    if isinstance(error, psycopg.OperationalError) and (
+        error.sqlstate is None or error.sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
+    ):
+        return "PostgreSQL is unavailable"
+    return None
+
+
 class DatabaseOutageFilter(logging.Filter):
-    """While PostgreSQL is down every request and job fails. Reduces their records to one line per interval."""
+    """While PostgreSQL is down or the pool is exhausted, most requests and jobs fail. Reduces their records to one
+    line per cause and interval."""
 
     def __init__(self) -> None:
         super().__init__()
-        self.next_log_time = monotonic()
+        self.next_log_times: dict[str, float] = {}
 
     def filter(self, record: logging.LogRecord) -> bool:
         error = record.exc_info[1] if record.exc_info else None
-        error = error.orig if isinstance(error, DBAPIError) else error
-        if not isinstance(error, psycopg.OperationalError):
+        error = error.orig if isinstance(error, exc.DBAPIError) else error
+        summary = get_outage_summary(error)
+        if summary is None:
             return True
-        if error.sqlstate is not None and not error.sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES):
-            return True
-        if monotonic() < self.next_log_time:
+        if monotonic() < self.next_log_times.get(summary, 0):
             return False
-        self.next_log_time = monotonic() + OUTAGE_LOG_INTERVAL_S
-        record.msg, record.args = "PostgreSQL is unavailable: %s", (str(error).partition("\n")[0],)
+        self.next_log_times[summary] = monotonic() + OUTAGE_LOG_INTERVAL_S
+        record.msg, record.args = "%s: %s", (summary, str(error).partition("\n")[0])
         record.exc_info = None
         return True
 

@@ -1,7 +1,7 @@
 import json
 import logging
 
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import exc
 
 from floorturn.board.jobs import expire_deadlines
 from floorturn.logging_config import create_log_handler
@@ -40,9 +40,20 @@ async def test_repeated_job_failures_log_one_line_without_a_traceback(context, s
     for _ in range(5):
         try:
             await expire_deadlines(context)
-        except OperationalError:
+        except exc.OperationalError:
             logger.exception("The job raised an exception")
 
     [entry] = map(json.loads, capsys.readouterr().err.splitlines())
     assert entry["message"].startswith("PostgreSQL is unavailable: ")
     assert "exception" not in entry
+
+
+def test_repeated_pool_timeouts_log_one_line(capsys):
+    logger = logging.Logger("requests")
+    logger.addHandler(create_log_handler())
+
+    for _ in range(5):
+        logger.warning("A database call failed", exc_info=exc.TimeoutError("QueuePool limit reached"))
+
+    [entry] = map(json.loads, capsys.readouterr().err.splitlines())
+    assert entry["message"] == "No database connection became free: QueuePool limit reached"
