@@ -122,6 +122,8 @@ export function SortableList<Item>({
       scrollableRef={scrollRef}
       overDrag="vertical"
       dragActivationDelay={0}
+      // By default, moving 5 px before the first frame cancels the drag. A press on the handle is never a scroll.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       inactiveItemOpacity={1}
