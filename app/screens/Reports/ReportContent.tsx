@@ -34,7 +34,7 @@ export function ReportSkeleton(): ReactElement {
 
 export function ReportContent({ report, onOpenStore, onShowPreviousPeriod }: ReportContentProps): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isWide } = useLayout();
   const details = report.store_details;
 
   if (report.totals.traffic_count === 0) {
@@ -67,7 +67,7 @@ export function ReportContent({ report, onOpenStore, onShowPreviousPeriod }: Rep
           <StaffingCard cells={details.weekday_hours} />
         </>
       ) : (
-        <Columns weights={[3, 2]}>
+        <Columns weights={isWide ? [2, 1] : [3, 2]}>
           <>
             <StoresCard stores={report.stores} onOpenStore={onOpenStore} />
             <VisitTypesCard visitTypes={report.visit_types} />
