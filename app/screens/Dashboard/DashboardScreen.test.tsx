@@ -19,6 +19,14 @@ test('shows the empty state while every rep is off', async () => {
   expect(screen.getByText('No reps on the floor – customers cannot be assigned.')).toBeOnTheScreen();
 });
 
+test('leads a store without reps to Users & stores', async () => {
+  await renderDashboard(buildBoard());
+
+  await pressControl('Add reps');
+
+  expect(screen.getByRole('heading', { name: /Users|Reps/ })).toBeOnTheScreen();
+});
+
 test('shows the five groups', async () => {
   await renderDashboard(buildStaffedBoard());
 

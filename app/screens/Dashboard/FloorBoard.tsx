@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RepState } from '@/api/generated';
-import { Card } from '@/components/Card/Card';
 import { Columns } from '@/components/Columns/Columns';
-import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { TodayTrafficCard } from '@/components/TodayTrafficCard/TodayTrafficCard';
-import { useCanOperateFloor } from '@/hooks/useCanOperateFloor';
 import { useLayout } from '@/hooks/useLayout';
 
 import type { RowContext } from './BoardRepRow';
+import { EmptyFloor } from './EmptyFloor';
 import { FloorLinks } from './FloorLinks';
 import { LatestActivity } from './LatestActivity';
 import { QueueSection } from './QueueSection';
@@ -19,10 +16,8 @@ import { RepGroup } from './RepGroup';
 /** The queue and the other groups of reps, arranged for the window's column count. */
 export function FloorBoard(props: Omit<ComponentProps<typeof QueueSection>, 'context'>): ReactElement {
   const { board } = props;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact, isWide } = useLayout();
-  const canOperate = useCanOperateFloor();
   const context = useMemo<RowContext>(
     () => ({
       timeZone: board.timezone,
@@ -35,24 +30,13 @@ export function FloorBoard(props: Omit<ComponentProps<typeof QueueSection>, 'con
   const isFloorEmpty = board.reps.every((rep) => rep.state === 'off');
   const renderGroups = (...states: RepState[]) =>
     states
-      .filter((state) => !isFloorEmpty || state === 'off')
+      .filter((state) => !isFloorEmpty || (state === 'off' && board.reps.length > 0))
       .map((state) => <RepGroup key={state} state={state} board={board} context={context} />);
 
   return (
     <Columns>
       <>
-        {isFloorEmpty ? (
-          <Card>
-            <EmptyMessage
-              icon="account-off"
-              tone="warning"
-              title={t('floor.dashboard.noRepsTitle')}
-              message={t(canOperate ? 'floor.dashboard.noRepsOperatorMessage' : 'floor.dashboard.noRepsMessage')}
-            />
-          </Card>
-        ) : (
-          <QueueSection {...props} context={context} />
-        )}
+        {isFloorEmpty ? <EmptyFloor hasReps={board.reps.length > 0} /> : <QueueSection {...props} context={context} />}
         {!isCompact && renderGroups('break', 'off')}
       </>
       <>
