@@ -57,8 +57,8 @@ export function addAuthInterceptors(client: AxiosInstance, handlers: SessionHand
     (config) => {
       const session = getSession();
       if (config.accessToken) {
- config.headers.setAuthorization(`Bearer ${config.accessToken}`);
- } else if (session && !PUBLIC_PATHS.includes(config.url ?? '')) {
+        config.headers.setAuthorization(`Bearer ${config.accessToken}`);
+      } else if (session && !PUBLIC_PATHS.includes(config.url ?? '')) {
         config.session = session;
         config.headers.setAuthorization(`Bearer ${session.access_token}`);
       }

@@ -36,7 +36,10 @@ export function buildOnDeckBoard(overrides: Partial<BoardRead> = {}): BoardRead 
 
 // The versions rise with each step of a visit, as the server's do.
 export function buildPendingBoard(up = buildPendingUp()): BoardRead {
-  return buildRepBoard({ state: 'pending_accept', current_up_id: up.id, is_eligible: false }, { version: 2, ups: [up] });
+  return buildRepBoard(
+    { state: 'pending_accept', current_up_id: up.id, is_eligible: false },
+    { version: 2, ups: [up] },
+  );
 }
 
 export function buildInVisitBoard(up = buildAcceptedUp()): BoardRead {

@@ -64,7 +64,8 @@ function OutcomeLoader({ upId, onClose }: { upId: string; onClose: () => void })
           message={t(`rep.outcome.closed.${closedReason}.message`)}
           action={{ label: t('common.done'), onPress: onClose }}
         />
-      ) : (<QueryFallback query={upQuery} skeleton={<Skeleton height={84} count={4} />} />
+      ) : (
+        <QueryFallback query={upQuery} skeleton={<Skeleton height={84} count={4} />} />
       )}
     </Screen>
   );
