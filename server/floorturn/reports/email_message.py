@@ -66,6 +66,12 @@ def build_headlines(report: Report) -> list[Headline]:
     ]
 
 
+def escape_header_text(text: str) -> str:
+    """Removes line separators such as U+2028, and breaks up "=?": the email package would decode what follows it as an
+    RFC 2047 encoded word, and write the line breaks in it into the message."""
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
 def attach_csv_file(message: EmailMessage, file: CsvFile) -> None:
     if len(file.content) <= MAX_UNCOMPRESSED_ATTACHMENT_BYTES:
         message.add_attachment(file.content, "text", "csv", filename=file.name, params={"charset": "utf-8"})
@@ -90,8 +96,7 @@ def build_email(
         "has_too_many_visits": ReportSection.VISITS in sections and visits_file is None,
     }
     message = EmailMessage()
-    # A header cannot hold a line separator, and a name may contain one such as U+2028.
-    message["Subject"] = " ".join(f"{values['title']}: {report.scope_name}, {values['dates']}".split())
+    message["Subject"] = escape_header_text(f"{values['title']}: {report.scope_name}, {values['dates']}")
     message["Date"] = now
     message["Auto-Submitted"] = "auto-generated"
     message.set_content(templates.get_template("report.txt").render(values), cte="quoted-printable")

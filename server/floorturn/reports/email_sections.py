@@ -46,7 +46,9 @@ def format_percentage(percentage: float | None) -> str:
 def format_seconds(seconds: int | None) -> str:
     if seconds is None:
         return MISSING_VALUE
-    return f"{seconds} s" if seconds < 60 else f"{seconds // 60} min"
+    hours, minutes = divmod(seconds // 60, 60)
+    parts = [f"{count} {unit}" for count, unit in ((hours, "h"), (minutes, "min")) if count]
+    return " ".join(parts) or f"{seconds} s"
 
 
 def format_count(count: int, noun: str) -> str:

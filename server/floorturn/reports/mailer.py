@@ -9,6 +9,7 @@ from urllib.parse import unquote, urlsplit
 from uuid import UUID, uuid5
 
 import aiosmtplib
+from email_validator import validate_email
 
 from floorturn.config import WorkerSettings
 
@@ -60,10 +61,23 @@ def describe_connection_error(error: Exception) -> str:
     return "A secure connection to the mail server couldn't be set up."
 
 
+def encode_domain(address: str) -> str:
+    """With its domain in Punycode, an address needs SMTPUTF8 only if the part before the @ is not ASCII."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
 async def send_copy(client: aiosmtplib.SMTP, message: EmailMessage, recipient: str, result: SendResult) -> None:
+    # A mail server may close the connection when it refuses an address.
+    if not client.is_connected:
+        await client.connect()
     try:
-        await client.send_message(message, recipients=[recipient])
+        address = encode_domain(recipient)
+        del message["To"]
+        message["To"] = address
+        await client.send_message(message, recipients=[address])
         result.delivered_recipients.append(recipient)
+    except ValueError:
+        result.add_error(f"{recipient} isn't a valid e-mail address.", is_temporary=False)
     except aiosmtplib.SMTPNotSupported:
         result.add_error(f"The mail server doesn't support the letters in {recipient}.", is_temporary=False)
     except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPDataError) as error:
@@ -87,8 +101,7 @@ async def send_to_each_recipient(
     try:
         async with create_smtp_client(settings.smtp_url.get_secret_value()) as client:
             for recipient in recipients:
-                del message["To"], message["Message-ID"]
-                message["To"] = recipient
+                del message["Message-ID"]
                 # The same in every attempt, so that a mailbox can discard a copy sent again after a worker died.
                 message["Message-ID"] = f"<{uuid5(run_id, recipient)}@{sender_domain}>"
                 await send_copy(client, message, recipient, result)

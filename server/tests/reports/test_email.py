@@ -4,6 +4,7 @@ from zipfile import ZipFile
 import pytest
 
 from floorturn.reports import delivery, email_message
+from floorturn.reports.email_sections import format_seconds
 from tests.support.reports import (
     build_report_params,
     build_visits,
@@ -94,3 +95,19 @@ async def test_too_many_visits_are_left_out_with_an_explanation(factory, floor, 
 
     assert len(list_attachment_contents(message)) == 1
     assert "too many visits to attach" in get_body_text(message, "plain")
+
+
+async def test_name_that_looks_like_an_encoded_word_adds_no_header(factory, send_email):
+    floor = await factory.create_floor(name="=?utf-8?q?North=0D=0AReply-To:_x@summit.example?=")
+
+    message = await send_email(floor)
+
+    assert message["Reply-To"] is None
+    assert message["Subject"].endswith("Wed, Jan 13, 2027")
+
+
+@pytest.mark.parametrize(
+    ("seconds", "expected_text"), [(0, "0 s"), (59, "59 s"), (119, "1 min"), (3600, "1 h"), (5400, "1 h 30 min")]
+)
+def test_duration_has_the_units_that_the_app_shows(seconds, expected_text):
+    assert format_seconds(seconds) == expected_text

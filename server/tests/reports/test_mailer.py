@@ -82,3 +82,28 @@ async def test_address_that_the_server_cannot_encode_does_not_stop_the_others():
         await send_message(sink, "smtp://", ["zoë@summit.example", OWNER])
 
     assert sink.list_recipients() == [OWNER]
+
+
+async def test_address_with_an_international_domain_needs_no_smtputf8():
+    with SmtpSink(enable_SMTPUTF8=False) as sink:
+        result = await send_message(sink, "smtp://", ["owner@müller.example"])
+
+    assert (result.delivered_recipients, sink.list_recipients()) == (
+        ["owner@müller.example"],
+        ["owner@xn--mller-kva.example"],
+    )
+
+
+async def test_address_that_is_invalid_in_a_header_does_not_stop_the_others():
+    with SmtpSink() as sink:
+        await send_message(sink, "smtp://", ["=?utf-8?q?a=0D=0Ab?=@summit.example", OWNER])
+
+    assert sink.list_recipients() == [OWNER]
+
+
+async def test_refusal_that_closes_the_connection_does_not_stop_the_others():
+    with SmtpSink() as sink:
+        sink.recipient_refusals["unknown@summit.example"] = "421 Closing the connection"
+        await send_message(sink, "smtp://", ["unknown@summit.example", OWNER])
+
+    assert sink.list_recipients() == [OWNER]
