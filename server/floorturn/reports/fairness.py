@@ -1,13 +1,14 @@
 """How one store's customers were shared among its reps."""
 
 from collections import defaultdict
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import ROUND_HALF_UP, Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, cast, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from floorturn.clock import get_day_end
 from floorturn.json_queries import AnySelect
 from floorturn.models import EventKind, QueueEvent, Store, Up, UpState, User, has_up_state
 from floorturn.reports.periods import DateRange
@@ -21,6 +22,8 @@ from floorturn.reports.schemas import RepFairness
 from floorturn.results import IS_ACCEPTED_VISIT
 
 SECONDS_PER_HOUR = 3600
+# A time zone edit between a check-in and its leaving event can give them different business dates.
+MAX_TIMEZONE_DATE_SHIFT = timedelta(days=2)
 LEAVING_KINDS = (EventKind.BREAK, EventKind.CHECK_OUT, EventKind.REMOVE, EventKind.MIDNIGHT_RESET)
 # An assignment has an actor only when a manager chose the rep.
 MANAGER_MOVE_KINDS = (EventKind.REORDER, EventKind.REMOVE, EventKind.REASSIGN, EventKind.CANCEL, EventKind.ASSIGN)
@@ -32,18 +35,19 @@ def is_rep_event_in_report(store: Store, dates: DateRange) -> ColumnElement[bool
 
 
 def select_floor_seconds(store: Store, dates: DateRange, now: datetime) -> AnySelect:
-    """A check-in lasts until the rep's next leaving event; one that is still open, until now or its day's end."""
+    """A check-in lasts until the rep's next leaving event; one that is still open, until now or the midnight reset."""
     next_event_at = func.lead(QueueEvent.at).over(partition_by=QueueEvent.rep_id, order_by=QueueEvent.sequence)
-    day_end = func.timezone(store.timezone, cast(QueueEvent.business_date + 1, DateTime))
-    duration = func.coalesce(next_event_at, func.least(now, day_end)) - QueueEvent.at
+    reset_at = get_day_end(store.business_date, store.timezone)
+    duration = func.coalesce(next_event_at, min(now, reset_at)) - QueueEvent.at
+    event_dates = DateRange(dates.start - MAX_TIMEZONE_DATE_SHIFT, dates.end + MAX_TIMEZONE_DATE_SHIFT)
     intervals = (
-        select(QueueEvent.rep_id, QueueEvent.kind, duration.label("duration"))
-        .where(is_rep_event_in_report(store, dates), QueueEvent.kind.in_([EventKind.CHECK_IN, *LEAVING_KINDS]))
+        select(QueueEvent.rep_id, QueueEvent.kind, QueueEvent.business_date, duration.label("duration"))
+        .where(is_rep_event_in_report(store, event_dates), QueueEvent.kind.in_([EventKind.CHECK_IN, *LEAVING_KINDS]))
         .subquery()
     )
     return (
         select(intervals.c.rep_id, func.extract("epoch", func.sum(intervals.c.duration)).label("floor_s"))
-        .where(intervals.c.kind == EventKind.CHECK_IN)
+        .where(intervals.c.kind == EventKind.CHECK_IN, intervals.c.business_date.between(dates.start, dates.end))
         .group_by(intervals.c.rep_id)
     )
 

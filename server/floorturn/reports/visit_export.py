@@ -1,10 +1,12 @@
 """The visits behind a report as a CSV file, one row for each visit that counts as traffic."""
 
 from decimal import Decimal
+from typing import Any
 
-from sqlalchemy import Integer, case, cast, func, select
+from sqlalchemy import Integer, Row, case, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from floorturn.clock import to_local_time
 from floorturn.errors import InvalidInputError
 from floorturn.json_queries import AnySelect
 from floorturn.models import QuestionSnapshot, QuestionType, ScopeType, Store, Up, UpState, User
@@ -32,9 +34,8 @@ STATE_LABELS = {
     UpState.UNSERVED: "Left unserved",
 }
 
+# The columns after Date and Time.
 VISIT_COLUMNS = {
-    "Date": Up.business_date,
-    "Time": func.to_char(func.timezone(Store.timezone, Up.created_at), "HH24:MI"),
     "Store": Store.name,
     "Visit type": case(VISIT_TYPE_LABELS, value=Up.visit_type),
     "Customer": Up.customer_label,
@@ -48,7 +49,7 @@ VISIT_COLUMNS = {
 
 def select_visits(scope: Scope, dates: DateRange) -> AnySelect:
     return (
-        select(*VISIT_COLUMNS.values())
+        select(*VISIT_COLUMNS.values(), Up.business_date, Up.arrival_hour, Up.created_at, Store.timezone)
         .join_from(Up, Store, Store.id == Up.store_id)
         .outerjoin(User, (User.id == Up.assigned_rep_id) & IS_ACCEPTED_VISIT)
         .where(is_up_in_report(scope.stores, dates), IS_TRAFFIC)
@@ -69,6 +70,13 @@ def get_answer_cells(
     return [cells.get((str(question.question_id), question.label, question.type)) for question in questions]
 
 
+def build_visit_row(row: Row[*tuple[Any, ...]], questions: list[QuestionResults]) -> list[object]:
+    # The stored hour, as in the charts: a time zone edit moves no visit to another hour.
+    arrival_time = f"{row.arrival_hour:02}:{to_local_time(row.created_at, row.timezone).minute:02}"
+    answer_cells = get_answer_cells(questions, row.question_snapshot, row.answers) if questions else []
+    return [row.business_date, arrival_time, *row[: len(VISIT_COLUMNS)], *answer_cells]
+
+
 async def require_exportable_visit_count(session: AsyncSession, scope: Scope, dates: DateRange) -> None:
     visits = select(Up.store_id).where(is_up_in_report(scope.stores, dates), IS_TRAFFIC)
     if await session.scalar(visits.offset(MAX_VISIT_COUNT).limit(1)):
@@ -81,11 +89,10 @@ async def export_visits(session: AsyncSession, scope: Scope, dates: DateRange) -
     query = select_visits(scope, dates)
     questions = await list_question_results(session, scope.stores[0], dates) if scope.type == ScopeType.STORE else []
     if questions:
-        query = query.add_columns(Up.question_snapshot, ANSWERS)
+        query = query.add_columns(Up.question_snapshot, ANSWERS.label("answers"))
 
-    chunks = [format_csv([[*VISIT_COLUMNS, *map(format_question_label, questions)]])]
+    chunks = [format_csv([["Date", "Time", *VISIT_COLUMNS, *map(format_question_label, questions)]])]
     result = await session.stream(query.execution_options(yield_per=BATCH_SIZE))
     async for rows in result.partitions():
-        cells = ([*row[:-2], *get_answer_cells(questions, *row[-2:])] if questions else row for row in rows)
-        chunks.append(format_csv(cells).removeprefix(BYTE_ORDER_MARK))
+        chunks.append(format_csv(build_visit_row(row, questions) for row in rows).removeprefix(BYTE_ORDER_MARK))
     return build_csv_file(scope.name, "visits", dates, "".join(chunks))

@@ -79,3 +79,20 @@ async def test_more_visits_than_the_limit_returns_422(factory, floor, monkeypatc
 
     assert response.status_code == 422
     assert response.json()["message"] == "An export holds up to 2 visits. Choose a shorter period or fewer stores."
+
+
+async def test_timezone_edit_leaves_a_visits_date_and_time_unchanged(floor, clock):
+    clock.advance(minutes=5)
+    await floor.log_customer()
+    await floor.update_rules(timezone="America/Los_Angeles")
+
+    [visit] = await list_exported_visits(floor)
+
+    assert (visit["Date"], visit["Time"]) == ("2027-01-13", "10:05")
+
+
+async def test_visit_time_has_the_minute_of_a_half_hour_timezone(factory):
+    floor = await factory.create_floor(timezone="Asia/Kolkata")
+    await floor.log_customer()
+
+    assert (await list_exported_visits(floor))[0]["Time"] == "21:30"

@@ -75,3 +75,13 @@ async def test_reassignment_is_a_manager_move_for_both_reps(floor):
     read_json(await floor.manager.post(f"/ups/{up['id']}/reassign", {"rep_id": floor.reps["C"].id, "reason": "Asked"}))
 
     assert [(await get_fairness(floor, name))["manager_move_count"] for name in "ABC"] == [1, 0, 1]
+
+
+async def test_floor_time_is_unchanged_by_a_timezone_edit_to_a_later_date(floor, clock):
+    await floor.check_in("A")
+    await floor.update_rules(timezone="Asia/Tokyo")
+    clock.advance(hours=2)
+    await floor.check_out("A")
+    clock.advance(hours=1)
+
+    assert (await get_fairness(floor, "A"))["floor_hours"] == 2.0

@@ -1,12 +1,11 @@
 """Clearing the floor: at local midnight, and when a store is deactivated."""
 
 from dataclasses import replace
-from datetime import time, timedelta
 
 from floorturn.board.rotation.overrides import close_up_as_unserved
 from floorturn.board.rotation.queue import remove_rep
 from floorturn.board.state import BoardState
-from floorturn.clock import to_instant, to_local_date
+from floorturn.clock import get_day_end, to_local_date
 from floorturn.models import EventKind, UpState
 
 
@@ -24,7 +23,7 @@ def apply_midnight_reset(board: BoardState) -> None:
     if local_date <= store.business_date:
         return
     # Dated at the midnight that ended the business date, so that downtime does not lengthen visits and shifts.
-    midnight = to_instant(store.business_date + timedelta(days=1), time(0), store.timezone)
+    midnight = get_day_end(store.business_date, store.timezone)
     close_floor(replace(board, now=midnight, actor_id=None), EventKind.MIDNIGHT_RESET)
     store.business_date = local_date
     board.has_settings_change = True
