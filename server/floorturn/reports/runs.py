@@ -8,6 +8,7 @@ from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from floorturn.auth.access import MANAGER_ROLES
 from floorturn.errors import ConflictError, NotFoundError, RateLimitError
 from floorturn.models import ReportRun, RunStatus, User
 from floorturn.reports.run_schemas import ReportRunCreate, ReportRunPage, ReportRunRead
@@ -55,6 +56,14 @@ async def add_requested_run(session: AsyncSession, user: User, request: ReportRu
     return run
 
 
+async def find_authorized_requester(session: AsyncSession, run: ReportRun, scope: Scope) -> User | None:
+    """None for a scheduled run, and for a requester who may no longer read the scope's reports."""
+    requester = await session.get(User, run.requested_by) if run.requested_by else None
+    if requester is None or requester.disabled or requester.role not in MANAGER_ROLES:
+        return None
+    return requester if can_access_scope(requester, scope) else None
+
+
 async def requeue_failed_run(session: AsyncSession, user: User, run_id: UUID, now: datetime) -> ReportRun:
     """Uses today's recipients, so that a corrected address takes effect. A queued run is returned unchanged."""
     run = await session.get(ReportRun, run_id)
@@ -67,7 +76,7 @@ async def requeue_failed_run(session: AsyncSession, user: User, run_id: UUID, no
     if run.status == RunStatus.SENT:
         raise ConflictError("run_sent", "This report has already been sent.")
     if run.status == RunStatus.FAILED:
-        run.recipients = require_recipients(scope, user if run.requested_by else None)
+        run.recipients = require_recipients(scope, await find_authorized_requester(session, run, scope))
         run.status = RunStatus.QUEUED
         run.attempt_count = 0
         run.next_attempt_at = now
