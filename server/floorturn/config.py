@@ -4,7 +4,7 @@ import sys
 from pathlib import Path
 from typing import TypeVar
 
-from pydantic import SecretStr, ValidationError, field_validator
+from pydantic import AnyUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -13,6 +13,14 @@ MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTER_COUNT = 8
 # The exit code after which uvicorn's supervisor stops instead of restarting the worker.
 STARTUP_FAILURE_EXIT_CODE = 3
+
+
+def is_smtp_url(text: str) -> bool:
+    try:
+        url = AnyUrl(text)
+    except ValidationError:
+        return False
+    return url.scheme in ("smtp", "smtps") and url.host is not None and url.path in (None, "/")
 
 
 class DatabaseSettings(BaseSettings):
@@ -36,6 +44,13 @@ class WorkerSettings(DatabaseSettings):
     redis_url: str = "redis://127.0.0.1:6379/0"
     smtp_url: SecretStr | None = None
     mail_from: str | None = None
+
+    @field_validator("smtp_url")
+    @classmethod
+    def require_smtp_url(cls, smtp_url: SecretStr | None) -> SecretStr | None:
+        if smtp_url is not None and not is_smtp_url(smtp_url.get_secret_value()):
+            raise ValueError("must have the form smtp[s]://user:password@host:port, with the login percent-encoded")
+        return smtp_url
 
 
 class Settings(WorkerSettings):

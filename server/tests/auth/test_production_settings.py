@@ -9,6 +9,7 @@ from floorturn.config import Settings, load_settings
 VALID_ENVIRONMENT = {"DATABASE_URL": "postgresql://localhost/floorturn", "JWT_SECRET": secrets.token_hex(32)}
 WEAK_SECRET_PROBLEM = "JWT_SECRET must be 32 or more random characters (openssl rand -hex 32)"
 DATABASE_URL_PROBLEM = "DATABASE_URL must have the form postgresql://user:password@host:port/database"
+SMTP_URL_PROBLEM = "SMTP_URL must have the form smtp[s]://user:password@host:port, with the login percent-encoded"
 
 
 @pytest.mark.parametrize(
@@ -19,6 +20,8 @@ DATABASE_URL_PROBLEM = "DATABASE_URL must have the form postgresql://user:passwo
         ("JWT_SECRET", "changeme" * 5, WEAK_SECRET_PROBLEM),
         ("DATABASE_URL", "mysql://localhost/floorturn", DATABASE_URL_PROBLEM),
         ("DATABASE_URL", "postgresql://localhost:port/floorturn", DATABASE_URL_PROBLEM),
+        ("SMTP_URL", "mail.summit.example:587", SMTP_URL_PROBLEM),
+        ("SMTP_URL", "smtp://user:pass/word@mail.summit.example", SMTP_URL_PROBLEM),
         ("WEB_BUILD_DIRECTORY", "dist", "WEB_BUILD_DIRECTORY must contain the web build, but dist has no index.html"),
     ],
 )
