@@ -1,10 +1,12 @@
 import asyncio
 
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete
 
 from floorturn.board.jobs import expire_deadlines, reset_boards_at_midnight
 from floorturn.main import create_app
 from floorturn.models import BoardRules
+from floorturn.scheduler import add_jobs
 from tests.support.api_user import read_json
 
 
@@ -120,3 +122,13 @@ async def test_timezone_edit_to_a_later_date_checks_out_no_rep(floor, context):
     await reset_boards_at_midnight(context)
 
     assert await floor.get_queue() == ["A"]
+
+
+async def test_midnight_job_runs_at_the_start_of_a_minute(clock, context):
+    scheduler = AsyncIOScheduler(timezone="UTC")
+    clock.advance(seconds=45)
+    add_jobs(scheduler, context)
+
+    job = next(job for job in scheduler.get_jobs() if job.func is reset_boards_at_midnight)
+
+    assert job.trigger.get_next_fire_time(job.next_run_time, clock()).isoformat() == "2027-01-13T16:01:00+00:00"
