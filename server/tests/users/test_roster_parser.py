@@ -77,6 +77,7 @@ REFUSED_FILES = {
     "header only": (build_csv([HEADER]), "no users"),
     "two name columns": (build_csv([[*HEADER, "Employee"], *USERS]), "two columns for Name"),
     "unclosed quote": (b'Name,Login,Role,Note\nAna,ana,rep,"new\nBo,bo,rep,', "never closed"),
+    "two unclosed quotes": (b'Name,Login,Role,Note\nAna,ana,rep,"new\nBo,bo,rep,"old\nCy,cy,rep,', "in row 2 is never"),
     "two sheets of users": (build_workbook(West=ROWS, East=ROWS), "“West”, “East”"),
     "1,001 rows": (build_csv([HEADER, *USERS * 500, USERS[0]]), "more than 1,000 rows"),
     "1,001 rows in a workbook": (build_workbook(Staff=[HEADER, *USERS * 500, USERS[0]]), "more than 1,000 rows"),
@@ -129,3 +130,15 @@ def test_first_and_last_name_columns_are_joined():
     [row] = parse_roster(b"Last name,First name,E-mail,Role\nChen,Maya,maya@example.com,rep")
 
     assert (row.name, row.login) == ("Maya Chen", "maya@example.com")
+
+
+def test_quotation_mark_inside_a_cell_is_text():
+    [row] = parse_roster(b'Name,Login,Role,Stores\nAna,ana,rep,55" TV Outlet')
+
+    assert row.stores == '55" TV Outlet'
+
+
+def test_quoted_cell_may_span_lines():
+    rows = parse_roster(b'"Staff\n2027";\nName;Login;Role;Stores\nAna;ana;rep;"North\nSouth"\nBo;bo;rep;North')
+
+    assert [(row.number, row.stores) for row in rows] == [(3, "North\nSouth"), (4, "North")]

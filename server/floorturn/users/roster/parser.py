@@ -122,6 +122,8 @@ def read_roster_rows(content: bytes) -> list[RosterRow]:
     table, header = find_header(read_tables(content))
     indexes = map_column_indexes(header)
     rows = list(islice((row for row in table.rows if row.cells != header.cells), MAX_USER_COUNT + 1))
+    if number := next((row.number for row in [header, *rows] if row.has_unclosed_quote), None):
+        raise RosterFileError(f'A quotation mark (") in row {number} is never closed. Close or remove it.')
     if len(rows) > MAX_USER_COUNT:
         raise RosterFileError(f"This file has more than {MAX_USER_COUNT:,} rows. Split it into smaller files.")
     if not rows:

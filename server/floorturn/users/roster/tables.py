@@ -6,6 +6,7 @@ import unicodedata
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from io import BytesIO, StringIO
+from itertools import starmap
 from zipfile import ZipFile
 
 import charset_normalizer
@@ -35,6 +36,8 @@ class RosterFileError(InvalidInputError):
 class TableRow:
     number: int  # As a spreadsheet shows it.
     cells: list[str]
+    # True if a quotation mark that is never closed made the following lines part of this row.
+    has_unclosed_quote: bool = False
 
 
 @dataclass(frozen=True)
@@ -49,13 +52,34 @@ def normalize_cell(text: str) -> str:
     return unicodedata.normalize("NFC", text).translate(INVISIBLE_CHARACTERS).strip()
 
 
-def iterate_filled_rows(raw_rows: Iterable[Iterable[object]]) -> Iterator[TableRow]:
-    for number, values in enumerate(raw_rows, start=1):
-        if number > MAX_ROW_NUMBER:
-            raise RosterFileError(f"This file continues past row {MAX_ROW_NUMBER:,}. Delete the unused rows.")
-        cells = ["" if value is None else normalize_cell(str(value)) for value in values]
-        if any(cells):
-            yield TableRow(number, cells)
+def build_table_row(number: int, values: Iterable[object], *, has_unclosed_quote: bool = False) -> TableRow:
+    if number > MAX_ROW_NUMBER:
+        raise RosterFileError(f"This file continues past row {MAX_ROW_NUMBER:,}. Delete the unused rows.")
+    cells = ["" if value is None else normalize_cell(str(value)) for value in values]
+    return TableRow(number, cells, has_unclosed_quote)
+
+
+def build_table(sheet_name: str | None, rows: Iterable[TableRow]) -> Table:
+    return Table(sheet_name, (row for row in rows if any(row.cells)))
+
+
+def is_strict_csv(lines: list[str], delimiter: str) -> bool:
+    try:
+        list(csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True))
+    except csv.Error:
+        return False
+    return True
+
+
+def iterate_text_rows(lines: list[str], delimiter: str) -> Iterator[TableRow]:
+    """Only a row of several lines is checked strictly, because strict parsing refuses a space after a quoted cell."""
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    first_line_index = 0
+    for number, values in enumerate(reader, start=1):
+        row_lines = lines[first_line_index : reader.line_num]
+        first_line_index = reader.line_num
+        has_unclosed_quote = len(row_lines) > 1 and not is_strict_csv(row_lines, delimiter)
+        yield build_table_row(number, values, has_unclosed_quote=has_unclosed_quote)
 
 
 def read_text_tables(content: bytes) -> list[Table]:
@@ -64,14 +88,8 @@ def read_text_tables(content: bytes) -> list[Table]:
     match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
     if match is None or "\x00" in str(match):
         raise RosterFileError("This isn't a CSV or .xlsx file that can be read. Save it as “CSV UTF-8” or .xlsx.")
-    text = str(match)
-    # The csv module would read every row after an unclosed quote as part of that cell.
-    if text.count('"') % 2:
-        raise RosterFileError('A quotation mark (") in this file is never closed. Close or remove it.')
-    readers = [
-        csv.reader(StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True) for delimiter in DELIMITERS
-    ]
-    return [Table(None, iterate_filled_rows(reader)) for reader in readers]
+    lines = StringIO(str(match), newline="").readlines()
+    return [build_table(None, iterate_text_rows(lines, delimiter)) for delimiter in DELIMITERS]
 
 
 def read_workbook_tables(content: bytes) -> list[Table]:
@@ -80,13 +98,13 @@ def read_workbook_tables(content: bytes) -> list[Table]:
         raise RosterFileError("This workbook unpacks to more than 5 MB. Copy the users into a new one, or use CSV.")
     workbook = openpyxl.load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
     sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+    tables = []
     for sheet in sheets:
         # Some programs declare a wrong size, which would cut rows off.
         sheet.reset_dimensions()
-    return [
-        Table(sheet.title, iterate_filled_rows(sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)))
-        for sheet in sheets
-    ]
+        numbered_values = enumerate(sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True), start=1)
+        tables.append(build_table(sheet.title, starmap(build_table_row, numbered_values)))
+    return tables
 
 
 def read_tables(content: bytes) -> list[Table]:
