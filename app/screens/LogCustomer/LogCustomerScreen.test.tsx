@@ -161,3 +161,16 @@ test('Save is disabled while offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
+
+test('a save that completes on another tab shows its result instead of the filled form', async () => {
+  let sendResponse = (): void => {};
+  await renderLogCustomer({ createUp: () => new Promise((resolve) => (sendResponse = () => resolve(OFFERED_UP))) });
+  await pressControl('Save');
+  await navigateTo('Tabs', { screen: 'Dashboard' });
+
+  sendResponse();
+  await advanceTime(100);
+  await navigateTo('Tabs', { screen: 'LogCustomer' });
+
+  expect(screen.getByRole('status')).toHaveTextContent('Walk-in assigned toMaya Chen');
+});

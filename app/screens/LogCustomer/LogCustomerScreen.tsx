@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoreRead, UpRead } from '@/api/generated';
@@ -17,14 +17,11 @@ import { SaveResult } from './SaveResult';
 function LogCustomer({ store }: { store: StoreRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const feed = useBoard(store.id);
   const [savedUp, setSavedUp] = useState<UpRead | null>(null);
   const [formKey, setFormKey] = useState(0);
-  // The tab opens on an empty form, ready for the next customer.
-  if (savedUp && !isFocused) {
-    setSavedUp(null);
-  }
+  // Leaving the tab clears a result that the manager has seen. One that arrives later waits for their return.
+  useFocusEffect(useCallback(() => () => setSavedUp(null), []));
 
   const header = (
     <>
