@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText/AppText';
@@ -12,7 +12,7 @@ import { SurfaceContext } from '@/hooks/useControlBackground';
 import { useLayout } from '@/hooks/useLayout';
 
 import { DiscardPrompt } from './DiscardPrompt';
-import { useOpenPanelRegistration } from './openPanels';
+import { PanelWindow } from './PanelWindow';
 
 export interface ModalPanelProps {
   visible: boolean;
@@ -28,86 +28,87 @@ export interface ModalPanelProps {
   children?: ReactNode;
 }
 
-/** A panel from the bottom of a phone, and a centered dialog on larger screens. */
-export function ModalPanel({
-  visible,
+function PanelLayout({
   title,
   subtitle,
   onClose,
-  hasUnsavedInput,
   scrollable = true,
   footer,
   children,
-}: ModalPanelProps): ReactElement {
+}: Omit<ModalPanelProps, 'visible' | 'hasUnsavedInput'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
+
+  return (
+    <SurfaceContext value={false}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.frame, !isCompact && styles.dialogFrame, { paddingTop: insets.top + spacing.xl }]}>
+          <FadeIn
+            offsetY={isCompact ? 48 : 12}
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              isCompact ? { paddingBottom: insets.bottom + spacing.xs } : styles.dialog,
+              !scrollable && styles.fixedHeight,
+            ]}
+          >
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <AppText role="heading" aria-level={2} variant="heading">
+                  {title}
+                </AppText>
+                {!!subtitle && (
+                  <AppText variant="caption" color="secondaryText">
+                    {subtitle}
+                  </AppText>
+                )}
+              </View>
+              <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={onClose} />
+            </View>
+            {scrollable ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.content, styles.fill]}>{children}</View>
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </FadeIn>
+        </View>
+        {/* After the panel, so that a browser's initial focus goes into the panel. */}
+        <FadeIn offsetY={0} style={[StyleSheet.absoluteFill, styles.scrim]}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+        </FadeIn>
+      </KeyboardAvoidingView>
+    </SurfaceContext>
+  );
+}
+
+/** A panel from the bottom of a phone, and a centered dialog on larger screens. */
+export function ModalPanel({
+  visible,
+  onClose,
+  hasUnsavedInput,
+  footer,
+  ...layoutProps
+}: ModalPanelProps): ReactElement | null {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   if (isConfirmingDiscard && !(visible && hasUnsavedInput)) {
     setIsConfirmingDiscard(false);
   }
+  if (!visible) {
+    return null;
+  }
 
   const requestClose = (): void => (hasUnsavedInput ? setIsConfirmingDiscard(true) : onClose());
-  useOpenPanelRegistration(visible, requestClose);
-  const footerContent = isConfirmingDiscard ? (
-    <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />
-  ) : (
-    footer
-  );
+  const discardPrompt = <DiscardPrompt onKeep={() => setIsConfirmingDiscard(false)} onDiscard={onClose} />;
 
   return (
-    <Modal
-      visible={visible}
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={requestClose}
-    >
-      <SurfaceContext value={false}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={[styles.frame, !isCompact && styles.dialogFrame, { paddingTop: insets.top + spacing.xl }]}>
-            <FadeIn
-              offsetY={isCompact ? 48 : 12}
-              onAccessibilityEscape={requestClose}
-              style={[
-                styles.panel,
-                isCompact ? { paddingBottom: insets.bottom + spacing.xs } : styles.dialog,
-                !scrollable && styles.fixedHeight,
-              ]}
-            >
-              <View style={styles.header}>
-                <View style={styles.titles}>
-                  <AppText role="heading" aria-level={2} variant="heading">
-                    {title}
-                  </AppText>
-                  {!!subtitle && (
-                    <AppText variant="caption" color="secondaryText">
-                      {subtitle}
-                    </AppText>
-                  )}
-                </View>
-                <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={requestClose} />
-              </View>
-              {scrollable ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                  {children}
-                </ScrollView>
-              ) : (
-                <View style={[styles.content, styles.fill]}>{children}</View>
-              )}
-              {!!footerContent && <View style={styles.footer}>{footerContent}</View>}
-            </FadeIn>
-          </View>
-          {/* After the panel, so that a browser's initial focus goes into the panel. */}
-          <FadeIn offsetY={0} style={[StyleSheet.absoluteFill, styles.scrim]}>
-            <Pressable accessible={false} tabIndex={-1} onPress={requestClose} style={styles.fill} />
-          </FadeIn>
-        </KeyboardAvoidingView>
-      </SurfaceContext>
-    </Modal>
+    <PanelWindow title={layoutProps.title} onRequestClose={requestClose}>
+      <PanelLayout {...layoutProps} footer={isConfirmingDiscard ? discardPrompt : footer} onClose={requestClose} />
+    </PanelWindow>
   );
 }
 

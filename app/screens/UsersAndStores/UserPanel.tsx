@@ -60,7 +60,6 @@ export function UserPanel({ user, stores, regions, defaultStoreId, onClose }: Us
     onClose();
   });
 
-  // The same panel changes its content, because iOS cannot present one modal while another is closing.
   if (credentials) {
     return (
       <FormPanel
