@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/config/layout';
 import { createStyles } from '@/config/theme';
@@ -31,6 +31,8 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView measures itself in its parent, and misses a banner above the screen.
+  const keyboardOffset = useSafeAreaFrame().y;
   const { isCompact, isWide } = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -54,7 +56,7 @@ export function Screen({
   return (
     <View style={[styles.screen, safeAreaPadding]}>
       {/* Edge-to-edge Android does not resize the window for the keyboard, so it needs the padding as iOS does. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.fill}>
         {scrollable ? (
           <ScrollView
             ref={scrollRef}
