@@ -17,8 +17,12 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   const theme = useTheme();
   // At 200%, one word of a large variant would be wider than a phone.
   const maxFontSizeMultiplier = typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.3 : 2;
+  const liveRegion = textProps['aria-live'];
+
   return (
     <Text
+      // React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[styles[variant], { color: getForegroundColor(theme, color) }, align && { textAlign: align }, style]}
       {...textProps}

@@ -36,7 +36,8 @@ export function SwitchRow({ label, hint, value, onValueChange, disabled }: Switc
       </Touchable>
       <View>
         <Switch
-          aria-label={label}
+          // React Native's Switch ignores `aria-label`.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onValueChange}
           disabled={disabled}
