@@ -23,15 +23,19 @@ export const INBOX_SERVER = {
   port: INBOX_PORT,
 };
 
-const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
-  {
+export function createApiServer(dataOption: '--demo-data' | '--no-demo-data') {
+  return {
     name: 'api',
     command:
-      '.venv/bin/python -m dev.prepare_database --reset --no-demo-data && ' +
+      `.venv/bin/python -m dev.prepare_database --reset ${dataOption} && ` +
       `.venv/bin/uvicorn dev.asgi:app --port ${API_PORT} --log-level warning`,
     url: `${BASE_URL}/health/ready`,
     ...serverOptions,
-  },
+  };
+}
+
+const WEB_SERVERS: PlaywrightTestConfig['webServer'] = [
+  createApiServer('--no-demo-data'),
   INBOX_SERVER,
   {
     name: 'worker',
