@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing, type ViewProps } from 'react-native';
+import { Animated, type ViewProps } from 'react-native';
 
-import { TRANSITION_DURATION_MS, USE_NATIVE_DRIVER } from '@/config/motion';
+import { createTransition } from '@/config/motion';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 interface FadeInProps extends ViewProps {
@@ -15,12 +15,7 @@ export function FadeIn({ offsetY = 12, style, ...viewProps }: FadeInProps): Reac
   const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
 
   useEffect(() => {
-    const animation = Animated.timing(progress, {
-      toValue: 1,
-      duration: TRANSITION_DURATION_MS,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: USE_NATIVE_DRIVER,
-    });
+    const animation = createTransition(progress, 1);
     animation.start();
     return () => animation.stop();
   }, [progress]);

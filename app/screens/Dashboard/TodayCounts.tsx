@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { BoardRead } from '@/api/generated';
 import { MetricTile } from '@/components/MetricTile/MetricTile';
 import { MetricTileRow } from '@/components/MetricTileRow/MetricTileRow';
+import { PulseOnIncrease } from '@/components/PulseOnIncrease/PulseOnIncrease';
 import { VISIT_TYPE_APPEARANCE, VISIT_TYPES } from '@/config/appearance';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatPercentage } from '@/utils/formatNumber';
 
-export function TodayCounts({ board: { visit_type_counts, results } }: { board: BoardRead }): ReactElement {
+export function TodayCounts({ board: { store_id, visit_type_counts, results } }: { board: BoardRead }): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const hasResults = !isCompact && results !== null;
@@ -28,12 +29,14 @@ export function TodayCounts({ board: { visit_type_counts, results } }: { board: 
         />
       ))}
       {hasResults && (
-        <MetricTile
-          icon="check-decagram"
-          tone="success"
-          label={t('floor.dashboard.sold')}
-          value={formatCount(results.sold_count)}
-        />
+        <PulseOnIncrease key={store_id} count={results.sold_count}>
+          <MetricTile
+            icon="check-decagram"
+            tone="success"
+            label={t('floor.dashboard.sold')}
+            value={formatCount(results.sold_count)}
+          />
+        </PulseOnIncrease>
       )}
       {hasResults && (
         <MetricTile

@@ -6,6 +6,7 @@ import type { BoardRepRead } from '@/api/generated';
 import { Countdown } from '@/components/Countdown/Countdown';
 import { ElapsedTime } from '@/components/ElapsedTime/ElapsedTime';
 import { FadeIn } from '@/components/FadeIn/FadeIn';
+import { SlideOnReorder } from '@/components/SlideOnReorder/SlideOnReorder';
 import { REP_STATE_APPEARANCE } from '@/config/appearance';
 import { useTheme } from '@/config/theme';
 import { useClockValue } from '@/hooks/useClockValue';
@@ -85,31 +86,32 @@ export function RepColumn({ title, reps, emptyMessage, isQueue = false }: RepCol
         onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
         style={[styles.list, { gap: ROW_GAP * scale }]}
       >
-        {visibleReps.map((rep) => (
-          <FadeIn
-            key={rep.user_id}
-            style={[
-              styles.row,
-              rowStyle,
-              { backgroundColor: rep.accept_deadline_at ? tones.primary.tint : colors.surface },
-            ]}
-          >
-            {isQueue && (
-              <DisplayText size={42} variant="figure" color="secondaryText">
-                {rep.queue_position}
-              </DisplayText>
-            )}
-            <View style={styles.fill}>
-              <DisplayText
-                size={42}
-                variant="bodyMedium"
-                color={isQueue && rep.is_turn_held ? 'secondaryText' : 'text'}
-              >
-                {rep.display_name}
-              </DisplayText>
-              <RepStatusText rep={rep} isQueue={isQueue} />
-            </View>
-          </FadeIn>
+        {visibleReps.map((rep, index) => (
+          <SlideOnReorder key={rep.user_id} index={index} gap={ROW_GAP * scale}>
+            <FadeIn
+              style={[
+                styles.row,
+                rowStyle,
+                { backgroundColor: rep.accept_deadline_at ? tones.primary.tint : colors.surface },
+              ]}
+            >
+              {isQueue && (
+                <DisplayText size={42} variant="figure" color="secondaryText">
+                  {rep.queue_position}
+                </DisplayText>
+              )}
+              <View style={styles.fill}>
+                <DisplayText
+                  size={42}
+                  variant="bodyMedium"
+                  color={isQueue && rep.is_turn_held ? 'secondaryText' : 'text'}
+                >
+                  {rep.display_name}
+                </DisplayText>
+                <RepStatusText rep={rep} isQueue={isQueue} />
+              </View>
+            </FadeIn>
+          </SlideOnReorder>
         ))}
         {reps.length === 0 && (
           <View style={[styles.row, styles.emptyRow, rowStyle, { borderColor: colors.border }]}>

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { BoardRead, BoardRepRead } from '@/api/generated';
 import { Badge } from '@/components/Badge/Badge';
 import { Button } from '@/components/Button/Button';
+import { Card } from '@/components/Card/Card';
 import { ElapsedTime } from '@/components/ElapsedTime/ElapsedTime';
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { RepRow } from '@/components/RepRow/RepRow';
 import { Section } from '@/components/Section/Section';
+import { SlideOnReorder } from '@/components/SlideOnReorder/SlideOnReorder';
 import { REP_STATE_APPEARANCE } from '@/config/appearance';
+import { spacing } from '@/config/layout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { formatDuration } from '@/utils/formatDuration';
 
@@ -70,15 +73,14 @@ export function QueueSection({ board }: { board: BoardRead }): ReactElement {
   return (
     <Section title={t('rep.queue.title')} detail={detail.filter(Boolean).join(' · ')}>
       {queue.length === 0 && (
-        <EmptyMessage icon="account-group" title={t('rep.queue.emptyTitle')} message={t('rep.queue.emptyMessage')} />
+        <Card>
+          <EmptyMessage icon="account-group" title={t('rep.queue.emptyTitle')} message={t('rep.queue.emptyMessage')} />
+        </Card>
       )}
-      {(isExpanded ? queue : collapsedQueue).map((rep) => (
-        <QueueRow
-          key={rep.user_id}
-          rep={rep}
-          isNext={rep.user_id === board.next_rep_id}
-          isViewer={rep.user_id === user.id}
-        />
+      {(isExpanded ? queue : collapsedQueue).map((rep, index) => (
+        <SlideOnReorder key={rep.user_id} index={index} gap={spacing.sm}>
+          <QueueRow rep={rep} isNext={rep.user_id === board.next_rep_id} isViewer={rep.user_id === user.id} />
+        </SlideOnReorder>
       ))}
       {collapsedQueue.length < queue.length && (
         <Button

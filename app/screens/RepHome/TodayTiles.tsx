@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ResultCounts } from '@/api/generated';
 import { MetricTile } from '@/components/MetricTile/MetricTile';
 import { MetricTileRow } from '@/components/MetricTileRow/MetricTileRow';
+import { PulseOnIncrease } from '@/components/PulseOnIncrease/PulseOnIncrease';
 import { formatCount, formatPercentage } from '@/utils/formatNumber';
 
 export function TodayTiles({ results }: { results: ResultCounts | null }): ReactElement | null {
@@ -23,13 +24,15 @@ export function TodayTiles({ results }: { results: ResultCounts | null }): React
           pending_outcome_count > 0 ? t('rep.today.pending', { count: pending_outcome_count }) : t('rep.today.today')
         }
       />
-      <MetricTile
-        icon="check-decagram"
-        tone="success"
-        label={t('rep.today.sold')}
-        value={formatCount(sold_count)}
-        detail={t('rep.today.today')}
-      />
+      <PulseOnIncrease count={sold_count}>
+        <MetricTile
+          icon="check-decagram"
+          tone="success"
+          label={t('rep.today.sold')}
+          value={formatCount(sold_count)}
+          detail={t('rep.today.today')}
+        />
+      </PulseOnIncrease>
       <MetricTile
         icon="crosshairs"
         tone="info"
