@@ -16,7 +16,8 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  size?: 'regular' | 'pill';
+  /** A `pill` is as wide as its label, as in a header. A `small` button may stretch. */
+  size?: 'regular' | 'small' | 'pill';
   icon?: IconName;
   /** Replaces the variant's label color. */
   color?: ForegroundColor;
@@ -54,7 +55,7 @@ export function Button({
     danger: theme.colors.dangerFill,
     onPrimary: theme.colors.onFill,
   };
-  const isSmall = size === 'pill' || variant === 'text';
+  const isSmall = size !== 'regular' || variant === 'text';
 
   return (
     <Touchable
@@ -66,6 +67,7 @@ export function Button({
         styles.button,
         { backgroundColor: backgroundColors[variant] },
         isSmall && styles.small,
+        size !== 'regular' && styles.padded,
         size === 'pill' && styles.pill,
         disabled && styles.disabled,
         style,
@@ -93,7 +95,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   small: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
-  pill: { paddingHorizontal: spacing.lg, borderRadius: radius.pill },
+  padded: { maxWidth: '100%', paddingHorizontal: spacing.lg },
+  pill: { borderRadius: radius.pill },
   disabled: { opacity: 0.45 },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hidden: { opacity: 0 },

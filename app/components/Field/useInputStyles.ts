@@ -22,8 +22,8 @@ export function useInputStyles({ isFocused, isInvalid, isDisabled }: InputState)
     box: [
       styles.box,
       { backgroundColor },
-      isInvalid && styles.invalid,
       isFocused && styles.focused,
+      isInvalid && styles.invalid,
       isDisabled && styles.disabled,
     ],
     text: styles.text,

@@ -11,7 +11,7 @@ import type { FigureTable } from './useFigureTable';
 
 export function FigureTableHeader<Row>({ table }: { table: FigureTable<Row> }): ReactElement {
   const { t } = useTranslation();
-  const { source, visibleColumns, fontScale, sort, toggleSort } = table;
+  const { source, visibleColumns, getColumnWidth, sort, toggleSort } = table;
 
   const renderCell = (label: string, align: 'left' | 'right', style: StyleProp<ViewStyle>): ReactElement => {
     const direction = sort?.label === label && (sort.isDescending ? 'descending' : 'ascending');
@@ -33,8 +33,8 @@ export function FigureTableHeader<Row>({ table }: { table: FigureTable<Row> }): 
   return (
     <View style={styles.row}>
       {renderCell(source.nameLabel, 'left', styles.nameCell)}
-      {visibleColumns.map(({ label, width }) =>
-        renderCell(label, 'right', [styles.figureCell, { width: width * fontScale }]),
+      {visibleColumns.map((column) =>
+        renderCell(column.label, 'right', [styles.figureCell, { width: getColumnWidth(column) }]),
       )}
     </View>
   );

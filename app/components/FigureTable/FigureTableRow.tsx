@@ -9,11 +9,9 @@ import { createStyles } from '@/config/theme';
 import { formatCell, type FigureColumn } from './columns';
 import type { FigureTable } from './useFigureTable';
 
-const COLLAPSED_CELL_WIDTH = 80;
-
 export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; row: Row }): ReactElement {
   const styles = useStyles();
-  const { source, visibleColumns, fontScale } = table;
+  const { source, visibleColumns } = table;
   const { columns, getName, getHint, onPressRow } = source;
   const describeCell = (column: FigureColumn<Row>): string => `${column.label} ${formatCell(column, row)}`;
   const hint = getHint?.(row);
@@ -36,7 +34,7 @@ export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; r
             key={column.label}
             variant={column.isEmphasized ? 'bodyBold' : 'body'}
             align="right"
-            style={{ width: column.width * fontScale }}
+            style={{ width: table.getColumnWidth(column) }}
           >
             {formatCell(column, row)}
           </AppText>
@@ -45,12 +43,9 @@ export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; r
       {collapsedColumns.length > 0 && (
         <View style={styles.collapsedCells}>
           {collapsedColumns.map((column) => (
-            <View key={column.label} style={{ width: COLLAPSED_CELL_WIDTH * fontScale }}>
-              <AppText variant="captionMedium">{formatCell(column, row)}</AppText>
-              <AppText variant="label" color="secondaryText">
-                {column.label}
-              </AppText>
-            </View>
+            <AppText key={column.label} variant="caption" color="secondaryText">
+              {column.label} <AppText variant="captionMedium">{formatCell(column, row)}</AppText>
+            </AppText>
           ))}
         </View>
       )}
@@ -78,5 +73,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   cells: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  collapsedCells: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, paddingVertical: spacing.xs },
+  collapsedCells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingTop: spacing.xs },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText/AppText';
 import { Avatar } from '@/components/Avatar/Avatar';
@@ -31,6 +31,9 @@ export interface ListRowProps {
   'aria-label'?: string;
 }
 
+/** With less room than this, the accessory wraps under the text instead of squeezing it. */
+const MIN_TEXT_WIDTH = 104;
+
 export function ListRow({
   title,
   subtitle,
@@ -46,6 +49,7 @@ export function ListRow({
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const contentStyle = [
     styles.content,
     appearance === 'plain' && styles.plainContent,
@@ -55,7 +59,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <Avatar icon={icon} tone={tone} />)}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="bodyMedium" color={appearance === 'dimmed' ? 'secondaryText' : 'text'}>
             {title}
           </AppText>
@@ -124,6 +128,5 @@ const useStyles = createStyles(({ colors, tones }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  // With less room than the basis, the accessory wraps under the text instead of squeezing it.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  text: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText/AppText';
 import { Card } from '@/components/Card/Card';
@@ -26,6 +26,9 @@ interface MetricTileProps {
   detail?: string;
 }
 
+/** In a narrower window, three tiles share a line only without their icons. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
+
 function ChangeFigure({ direction, amount, lowerIsBetter = false }: MetricChange): ReactElement {
   const { t } = useTranslation();
   if (direction === 'flat') {
@@ -47,10 +50,11 @@ function ChangeFigure({ direction, amount, lowerIsBetter = false }: MetricChange
 }
 
 export function MetricTile({ label, value, icon, tone = 'primary', change, detail }: MetricTileProps): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <Card accessible style={styles.tile}>
       <View style={styles.labelRow}>
-        {icon && <Icon name={icon} size={16} color={tone} />}
+        {icon && width >= MIN_WINDOW_WIDTH_FOR_ICON && <Icon name={icon} size={16} color={tone} />}
         <AppText variant="caption" color="secondaryText" style={styles.label}>
           {label}
         </AppText>

@@ -31,7 +31,7 @@ export function PageHeader({ title, subtitle, statusTone, onBack, actions }: Pag
           {!!subtitle && (
             <View style={styles.subtitleRow}>
               {statusTone && <StatusDot tone={statusTone} />}
-              <AppText variant="caption" color="secondaryText" style={styles.shrink}>
+              <AppText variant="caption" color="secondaryText" numberOfLines={2} style={styles.shrink}>
                 {subtitle}
               </AppText>
             </View>

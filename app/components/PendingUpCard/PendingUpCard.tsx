@@ -70,7 +70,7 @@ export function PendingUpCard({ up }: { up: UpRead }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xl },
-  details: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  details: { gap: spacing.sm },
   visitType: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -12,8 +12,8 @@ import {
 import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { ConfirmPanel } from '@/components/ConfirmPanel/ConfirmPanel';
-import { PillButtonRow } from '@/components/PillButtonRow/PillButtonRow';
 import { ReasonPanel } from '@/components/ReasonPanel/ReasonPanel';
+import { SmallButtonRow } from '@/components/SmallButtonRow/SmallButtonRow';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import { describeUp } from '@/utils/describeUp';
@@ -54,7 +54,7 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
     ({
       label: t(`floor.upAction.${name}`),
       variant: 'secondary',
-      size: 'pill',
+      size: 'small',
       loading: runningName === name && openPanel === null,
       disabled: isOffline || (runningName !== null && runningName !== name),
     }) as const;
@@ -69,7 +69,7 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
   return (
     <>
       {!!errorMessage && openPanel === null && <Banner tone="danger" title={errorMessage} />}
-      <PillButtonRow>
+      <SmallButtonRow>
         {up.needs_manager && (
           <Button
             {...getButtonProps('offerAgain')}
@@ -90,7 +90,7 @@ export function UpActions({ up, board }: { up: UpRead; board: BoardRead | undefi
         )}
         {isWaiting && <Button {...getButtonProps('markLeft')} icon="exit-run" onPress={() => showPanel('markLeft')} />}
         <Button {...getButtonProps('cancel')} icon="cancel" color="danger" onPress={() => showPanel('cancel')} />
-      </PillButtonRow>
+      </SmallButtonRow>
       {openPanel === 'reassign' && <ReassignPanel up={up} board={board} onClose={() => showPanel(null)} />}
       {openPanel === 'markLeft' && (
         <ConfirmPanel

@@ -73,7 +73,7 @@ export function MoveRepPanel({
       <ButtonRow>
         <Button
           variant="secondary"
-          size="pill"
+          size="small"
           icon="arrow-up"
           label={t('common.sort.moveUp')}
           disabled={isSaving || toIndex === 0}
@@ -81,7 +81,7 @@ export function MoveRepPanel({
         />
         <Button
           variant="secondary"
-          size="pill"
+          size="small"
           icon="arrow-down"
           label={t('common.sort.moveDown')}
           disabled={isSaving || toIndex === reorderedQueue.length - 1}

@@ -17,7 +17,7 @@ import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { Countdown } from '@/components/Countdown/Countdown';
-import { PillButtonRow } from '@/components/PillButtonRow/PillButtonRow';
+import { SmallButtonRow } from '@/components/SmallButtonRow/SmallButtonRow';
 import { SectionHeader } from '@/components/SectionHeader/SectionHeader';
 import type { IconName } from '@/config/icons';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -87,11 +87,11 @@ export function ActForRepCard({ storeId, rep }: { storeId: string; rep: BoardRep
         }
       />
       {!!errorMessage && <Banner tone="danger" title={errorMessage} />}
-      <PillButtonRow>
+      <SmallButtonRow>
         {ACTIONS_BY_STATE[rep.state].map((action) => (
           <Button
             key={action}
-            size="pill"
+            size="small"
             variant={action === 'takeBreak' || action === 'checkOut' ? 'secondary' : 'primary'}
             icon={ACTION_ICONS[action]}
             label={t(`floor.repDetail.${action}`)}
@@ -100,7 +100,7 @@ export function ActForRepCard({ storeId, rep }: { storeId: string; rep: BoardRep
             onPress={() => startAction(action)}
           />
         ))}
-      </PillButtonRow>
+      </SmallButtonRow>
       <AppText variant="caption" color="secondaryText">
         {t('floor.repDetail.actForHint')}
       </AppText>

@@ -75,7 +75,7 @@ export function RecipientsSection({ form, invalidAddresses }: RecipientsSectionP
       />
       <Button
         variant="secondary"
-        size="pill"
+        size="small"
         icon="plus"
         label={t('reports.settings.addRecipient')}
         onPress={() => void addRecipients()}

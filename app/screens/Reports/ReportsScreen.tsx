@@ -66,7 +66,7 @@ function ScopeReport({ scope, scopes, route, navigation }: ScopeReportProps): Re
   }
 
   const scrollToRuns = (): void => scrollRef.current?.scrollToEnd({ animated: false });
-  const buttonProps = { size: 'pill', disabled: isOffline } as const;
+  const buttonProps = { size: isCompact ? 'small' : 'pill', disabled: isOffline } as const;
   const exportButton = fileAccess && (
     <Button
       {...buttonProps}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/config/layout';
 
 /** Wraps buttons by the width of their labels, and stretches them to fill each line. */
-export function PillButtonRow({ children }: { children: ReactNode }): ReactElement {
+export function SmallButtonRow({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
