@@ -56,45 +56,45 @@ class Checklist:
     def __init__(self) -> None:
         self.failure_count = 0
 
-    def record(self, description: str, violations: Sequence[object]) -> None:
+    def record_check(self, description: str, violations: Sequence[object]) -> None:
         self.failure_count += bool(violations)
         print(f"{'FAIL' if violations else 'ok  '} {description}", flush=True)
         for violation in violations[:MAX_PRINTED_VIOLATION_COUNT]:
             print(f"       {violation}")
 
 
-async def check_invariants(installation: Installation, checklist: Checklist, occasion: str) -> None:
+async def check_invariants(installation: Installation, checklist: Checklist, stage: str) -> None:
     violations = [
         f"{invariant}: {row}"
         for invariant, query in INVARIANT_QUERIES.items()
         for row in await installation.fetch_rows(query)
     ]
-    checklist.record(f"The {len(INVARIANT_QUERIES)} rotation invariants hold {occasion}", violations)
+    checklist.record_check(f"The {len(INVARIANT_QUERIES)} rotation invariants hold {stage}", violations)
 
 
 async def check_acknowledged_writes(installation: Installation, checklist: Checklist, floors: list[Floor]) -> None:
     expected = sum((floor.acknowledged_events for floor in floors), Counter[tuple[str, str]]())
     saved = Counter(await installation.fetch_rows(SAVED_EVENTS_QUERY))
-    checklist.record(f"Each of {expected.total()} acknowledged writes is saved", list(expected - saved))
-    checklist.record("No write is saved twice", list(saved - expected))
+    checklist.record_check(f"Each of {expected.total()} acknowledged writes is saved", list(expected - saved))
+    checklist.record_check("No write is saved twice", list(saved - expected))
 
     expected_answers = {answer for floor in floors for answer in floor.acknowledged_answers.items()}
     saved_answers = set(await installation.fetch_rows("SELECT up_id::text, value FROM outcome_answers"))
     description = f"The answers of {len(expected_answers)} visits are saved as sent"
-    checklist.record(description, list(expected_answers ^ saved_answers))
+    checklist.record_check(description, list(expected_answers ^ saved_answers))
 
 
 async def check_reports(installation: Installation, checklist: Checklist) -> None:
     run_count = len(await installation.fetch_rows("SELECT id FROM report_runs"))
     message_count = installation.mail_sink.message_count
     violations = [] if message_count == run_count else [f"message_count={message_count}"]
-    checklist.record(f"Each of {run_count} reports is e-mailed once", violations)
+    checklist.record_check(f"Each of {run_count} reports is e-mailed once", violations)
 
 
 def check_api_logs(installation: Installation, checklist: Checklist) -> None:
     entries = [json.loads(line) for api in installation.apis for line in api.log_path.read_text().splitlines()]
-    checklist.record("No request got a 500", [entry for entry in entries if entry.get("status") == 500])
+    checklist.record_check("No request got a 500", [entry for entry in entries if entry.get("status") == 500])
     problems = [entry["message"] for entry in entries if entry["level"] != "info"]
     # Per process: one line about PostgreSQL, one about Redis, and a few about the requests that the crash interrupted.
-    is_flooded = len(problems) > 5 * len(installation.apis)
-    checklist.record(f"The outages do not flood the log ({len(problems)} lines)", problems if is_flooded else [])
+    has_too_many_lines = len(problems) > 5 * len(installation.apis)
+    checklist.record_check(f"The outages log few lines ({len(problems)} lines)", problems if has_too_many_lines else [])

@@ -47,7 +47,7 @@ async def crash_postgresql(installation: Installation, unattended_floor: Floor, 
         status_codes.add((await manager.network.send_once("GET", path, None, manager.access_token)).status_code)
         durations_s.append(perf_counter() - start_time)
         await asyncio.sleep(1)
-    checklist.record(
+    checklist.record_check(
         f"With PostgreSQL down, requests get 503 within {MAX_RESPONSE_TIME_S} s (slowest: {max(durations_s):.2f} s)",
         [*(status_codes - {503}), *(duration_s for duration_s in durations_s if duration_s > MAX_RESPONSE_TIME_S)],
     )
@@ -82,7 +82,7 @@ async def restart_redis(installation: Installation, admin: ApiUser, floor: Floor
     start_time = perf_counter()
     run_id = await request_report(admin, floor)
     duration_s = perf_counter() - start_time
-    checklist.record(
+    checklist.record_check(
         f"With Redis down, a report is queued within {MAX_RESPONSE_TIME_S} s ({duration_s:.2f} s)",
         [duration_s] if duration_s > MAX_RESPONSE_TIME_S else [],
     )

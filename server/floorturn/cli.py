@@ -12,7 +12,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from floorturn.auth.schemas import AuthSubject
+from floorturn.auth.schemas import AuthSubject, parse_email_address
 from floorturn.auth.service import end_user_sessions
 from floorturn.clock import get_utc_now
 from floorturn.config import DatabaseSettings, load_settings
@@ -74,7 +74,7 @@ async def insert_organization(options: OrganizationOptions) -> str:
             org_id=organization.id,
             auth_subject=options.admin_subject,
             display_name=options.admin_name,
-            email=options.admin_subject if "@" in options.admin_subject else None,
+            email=parse_email_address(options.admin_subject),
             role=Role.CORPORATE,
             password_hash="",
         )

@@ -1,5 +1,27 @@
 """Errors that services raise. `message` and the values of `fields` are shown to users."""
 
+from collections.abc import Mapping
+from typing import Any
+
+# Keyed by pydantic's error type; the placeholders come from the error's context.
+VALIDATION_MESSAGES = {
+    "missing": "This is required.",
+    "string_too_short": "Use {min_length} or more characters.",
+    "string_too_long": "Use {max_length} characters or fewer.",
+    "string_pattern_mismatch": "This contains a character that can't be saved.",
+    "string_unicode": "This contains a character that can't be saved.",
+    "greater_than_equal": "Use {ge} or more.",
+    "less_than_equal": "Use {le} or less.",
+    "too_short": "Add at least {min_length}.",
+    "too_long": "The limit is {max_length}.",
+}
+
+
+def format_validation_message(detail: Mapping[str, Any]) -> str:
+    if template := VALIDATION_MESSAGES.get(detail["type"]):
+        return template.format(**detail.get("ctx", {}))
+    return str(detail["msg"]).removeprefix("Value error, ")
+
 
 class ApiError(Exception):
     status_code: int

@@ -10,21 +10,21 @@ from fastapi import FastAPI
 from starlette.middleware import Middleware
 from starlette.middleware.errors import ServerErrorMiddleware
 
+from floorturn.api.error_handlers import handle_unexpected_error, register_error_handlers
+from floorturn.api.error_responses import ErrorRead
+from floorturn.api.request_context import RequestContextMiddleware
+from floorturn.api.routes import ROUTERS
+from floorturn.api.size_limits import SizeLimitMiddleware
+from floorturn.api.web_build import mount_web_build
 from floorturn.auth.passwords import PasswordHasher
 from floorturn.board.listener import BoardListener
 from floorturn.clock import Clock, get_utc_now
 from floorturn.config import Settings
 from floorturn.context import AppContext
 from floorturn.database import create_database_engine, create_poll_engine, create_session_factory
-from floorturn.error_handlers import handle_unexpected_error, register_error_handlers
-from floorturn.error_responses import ErrorRead
-from floorturn.middleware.request_context import RequestContextMiddleware
-from floorturn.middleware.size_limits import SizeLimitMiddleware
 from floorturn.push.dispatcher import PushDispatcher
 from floorturn.push.gateway import PushGateway
-from floorturn.routes import ROUTERS
 from floorturn.scheduler import add_jobs
-from floorturn.web_build import mount_web_build
 
 
 def create_app(

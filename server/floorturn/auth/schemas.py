@@ -1,6 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
+from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, StringConstraints
 
 from floorturn.models import Role
@@ -10,6 +11,14 @@ AuthSubject = Annotated[Line, StringConstraints(min_length=1, max_length=254), A
 Password = Annotated[str, StringConstraints(min_length=1, max_length=128)]
 NewPassword = Annotated[str, StringConstraints(min_length=10, max_length=128)]
 Token = Annotated[str, StringConstraints(min_length=1, max_length=512)]
+
+
+def parse_email_address(auth_subject: str) -> str | None:
+    """Returns None for a username, which may contain "@" without being an address."""
+    try:
+        return validate_email(auth_subject, check_deliverability=False).normalized
+    except EmailNotValidError:
+        return None
 
 
 class LoginRequest(RequestSchema):

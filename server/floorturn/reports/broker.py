@@ -7,7 +7,7 @@ from functools import cache
 from uuid import UUID
 
 from celery import Celery
-from kombu.exceptions import OperationalError
+from celery.exceptions import OperationalError
 from sqlalchemy import make_url
 
 from floorturn.config import WorkerSettings

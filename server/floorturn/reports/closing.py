@@ -31,7 +31,7 @@ def get_closing_rank(results: ResultCounts) -> tuple[float, int]:
     return -(results.closing_percentage or 0), -results.outcome_count
 
 
-def name_result_counts(values: Iterable[int]) -> dict[str, int]:
+def build_result_counts(values: Iterable[int]) -> dict[str, int]:
     return dict(zip(RESULT_COUNT_NAMES, values, strict=True))
 
 
@@ -45,7 +45,7 @@ async def get_closing_summary(session: AsyncSession, stores: list[Store], dates:
     by_visit_type: dict[VisitType, Counter[str]] = {visit_type: Counter() for visit_type in VisitType}
     by_store: dict[UUID, Counter[str]] = defaultdict(Counter)
     for store_id, visit_type, *values in await session.execute(query):
-        counts = name_result_counts(values)
+        counts = build_result_counts(values)
         by_visit_type[visit_type].update(counts)
         counts[f"{visit_type}_count"] = counts["traffic_count"]
         by_store[store_id].update(counts)
@@ -95,7 +95,7 @@ async def compare_with_previous_period(
     counts: Counter[str] = Counter()
     for previous_dates, range_stores in stores_by_range.items():
         query = select(*RESULT_COUNT_COLUMNS).where(is_up_in_report(range_stores, previous_dates))
-        counts.update(name_result_counts((await session.execute(query)).one()))
+        counts.update(build_result_counts((await session.execute(query)).one()))
 
     previous = ResultCounts(**counts)
     longest_range = max(stores_by_range, key=lambda item: item.end, default=get_previous_range(dates, now.date()))

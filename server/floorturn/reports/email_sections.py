@@ -15,7 +15,7 @@ from floorturn.reports.labels import (
 )
 from floorturn.reports.periods import DateRange, format_date_range
 from floorturn.reports.schemas import QuestionResults, RepFairness, Report, TrafficBucket, WeekdayHourTraffic
-from floorturn.reports.traffic import list_busy_hour_range
+from floorturn.reports.traffic import get_hour_range
 from floorturn.results import ResultCounts
 
 MISSING_VALUE = "—"
@@ -74,9 +74,7 @@ def format_bucket_label(bucket: TrafficBucket) -> str:
 
 def build_traffic_rows(report: Report) -> list[EmailRow]:
     buckets = report.traffic_buckets
-    hours = list_busy_hour_range(
-        [bucket.hour for bucket in buckets if bucket.hour is not None and bucket.traffic_count]
-    )
+    hours = get_hour_range([bucket.hour for bucket in buckets if bucket.hour is not None and bucket.traffic_count])
     return [
         EmailRow(format_bucket_label(bucket), f"{bucket.traffic_count:,}", magnitude=bucket.traffic_count)
         for bucket in buckets

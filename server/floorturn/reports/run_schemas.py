@@ -7,9 +7,9 @@ from uuid import UUID
 from pydantic import Field
 
 from floorturn.models import SCHEDULED_PERIODS, ReportPeriod, ReportSection, RunStatus, ScopeType
-from floorturn.report_setting_types import ReportRecipients, SendTime
 from floorturn.reports.schemas import ReportFilter, ScopeFilter
 from floorturn.schema_types import EntityRead, Page, RequestSchema, ResponseSchema
+from floorturn.stores.report_setting_types import ReportRecipients, SendTime
 
 ScheduledPeriod = Literal["day", "week", "month"]
 

@@ -1,14 +1,12 @@
 """Who receives a scope's report e-mails, when, and what they contain."""
 
-from contextlib import suppress
 from datetime import datetime
 
-from email_validator import EmailNotValidError, validate_email
-
+from floorturn.auth.schemas import parse_email_address
 from floorturn.models import SCHEDULED_PERIODS, ReportSection, ScopeType, User
-from floorturn.report_setting_types import remove_duplicate_addresses
 from floorturn.reports.run_schemas import ReportSettingsRead, ReportSettingsUpdate
 from floorturn.reports.scopes import Scope
+from floorturn.stores.report_setting_types import remove_duplicate_addresses
 
 ONE_STORE_SECTIONS = {ReportSection.ANSWERS, ReportSection.STAFFING, ReportSection.FAIRNESS}
 
@@ -44,14 +42,7 @@ def update_settings(scope: Scope, request: ReportSettingsUpdate) -> None:
     ]
 
 
-def find_user_address(user: User) -> str | None:
-    """A user who signs in with an e-mail address needs no separate one."""
-    with suppress(EmailNotValidError):
-        return user.email or validate_email(user.auth_subject, check_deliverability=False).normalized
-    return None
-
-
 def list_recipients(scope: Scope, requester: User | None) -> list[str]:
-    requester_address = find_user_address(requester) if requester else None
+    requester_address = (requester.email or parse_email_address(requester.auth_subject)) if requester else None
     addresses = [requester_address, *scope.settings.report_recipients]
     return remove_duplicate_addresses([address for address in addresses if address])

@@ -15,7 +15,7 @@ from floorturn.results import IS_TRAFFIC
 MAX_DAY_BUCKET_COUNT = 62
 
 
-def select_bucket_unit(dates: DateRange) -> BucketUnit:
+def get_bucket_unit(dates: DateRange) -> BucketUnit:
     if dates.day_count == 1:
         return "hour"
     return "day" if dates.day_count <= MAX_DAY_BUCKET_COUNT else "week"
@@ -31,7 +31,7 @@ def build_bucket(dates: DateRange, counts: Counter[str], hour: int | None = None
 
 
 async def get_traffic(session: AsyncSession, stores: list[Store], dates: DateRange) -> Traffic:
-    unit = select_bucket_unit(dates)
+    unit = get_bucket_unit(dates)
     key_column = Up.arrival_hour if unit == "hour" else Up.business_date
     query = (
         select(key_column, Up.visit_type, func.count())
@@ -52,8 +52,8 @@ async def get_traffic(session: AsyncSession, stores: list[Store], dates: DateRan
     return Traffic(bucket_unit=unit, traffic_buckets=buckets)
 
 
-def list_busy_hour_range(hours: list[int]) -> range:
-    """From the first to the last of `hours`, which leaves out the night."""
+def get_hour_range(hours: list[int]) -> range:
+    """From the lowest to the highest of `hours`, inclusive."""
     return range(min(hours), max(hours) + 1) if hours else range(0)
 
 
@@ -66,7 +66,7 @@ async def list_weekday_hours(session: AsyncSession, store: Store, dates: DateRan
         .group_by(weekday, Up.arrival_hour)
     )
     counts = {(day, hour): up_count for day, hour, up_count in await session.execute(query)}
-    hours = list_busy_hour_range([hour for _, hour in counts])
+    hours = get_hour_range([hour for _, hour in counts])
     return [
         WeekdayHourTraffic(weekday=day, hour=hour, traffic_count=counts.get((day, hour), 0))
         for day in sorted({day.weekday() for day in dates.list_dates()})

@@ -5,7 +5,6 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from floorturn.models import QuestionType
-from floorturn.report_setting_types import ReportRecipients, SendTime
 from floorturn.schema_types import (
     EmptyAsNone,
     EntityRead,
@@ -14,6 +13,7 @@ from floorturn.schema_types import (
     RequestSchema,
     ResponseSchema,
 )
+from floorturn.stores.report_setting_types import ReportRecipients, SendTime
 from floorturn.stores.timezones import Timezone
 
 MAX_OPTION_COUNT = 12

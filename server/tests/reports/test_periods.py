@@ -20,7 +20,7 @@ def parse_range(text):
         ("2027-01-13/2027-01-13", "2027-01-13", "2027-01-12/2027-01-12"),
     ],
 )
-def test_previous_range(dates, today, expected):
+def test_previous_range_is_the_preceding_period_cut_to_the_elapsed_days(dates, today, expected):
     assert get_previous_range(parse_range(dates), date.fromisoformat(today)) == parse_range(expected)
 
 
@@ -33,5 +33,5 @@ def test_previous_range(dates, today, expected):
         ("2026-12-28/2027-01-03", "Dec 28, 2026 – Jan 3, 2027"),
     ],
 )
-def test_date_range_label(dates, expected):
+def test_date_range_label_fits_the_period(dates, expected):
     assert format_date_range(parse_range(dates)) == expected

@@ -68,7 +68,7 @@ async def test_edit_that_would_leave_no_valid_deciding_question_returns_422(floo
     assert (response.status_code, await get_sold_values(floor)) == (422, {"Result": "Sold"})
 
 
-async def test_changing_the_sold_answer_leaves_past_results_alone(floor):
+async def test_changing_the_sold_answer_leaves_past_results_unchanged(floor):
     await floor.check_in("A")
     up = await floor.complete_visit(result="Sold")
 

@@ -205,7 +205,7 @@ async def test_reissue_replaces_a_lost_temporary_password(admin, client):
     assert [(await sign_in(client, row)).status_code for row in (lost_row, new_row)] == [403, 200]
 
 
-async def test_reissue_leaves_a_chosen_password_alone(floor, admin):
+async def test_reissue_leaves_a_chosen_password_unchanged(floor, admin):
     line = f"A,{floor.reps['A'].user.auth_subject},rep,Northgate Motors,"
 
     assert read_json(await import_roster(admin, line, reissue_passwords=True))["password_count"] == 0

@@ -159,7 +159,7 @@ async def test_last_active_admin_cannot_be_disabled_or_demoted(floor, factory, a
     assert (response.status_code, response.json()["code"]) == (409, "last_admin")
 
 
-async def test_admins_who_all_step_down_at_once_leave_one_admin(floor, factory):
+async def test_admins_who_all_demote_themselves_at_once_leave_one_admin(floor, factory):
     admins = [await factory.create_user(floor.organization, Role.CORPORATE) for _ in range(4)]
 
     responses = await asyncio.gather(*(update_user(admin, admin, disabled=True) for admin in admins))

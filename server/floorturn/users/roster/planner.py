@@ -1,13 +1,12 @@
 """Decides what each row of a roster does. Nothing here performs I/O or changes a stored row."""
 
-from contextlib import suppress
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from pydantic import ValidationError, validate_email
+from pydantic import ValidationError
 
-from floorturn.error_handlers import format_validation_message
-from floorturn.errors import ApiError
+from floorturn.auth.schemas import parse_email_address
+from floorturn.errors import ApiError, format_validation_message
 from floorturn.models import Region, Role, Store, User
 from floorturn.users.permissions import STORE_ROLES, require_assignable_role
 from floorturn.users.roster.names import NameResolver, RowError
@@ -48,9 +47,7 @@ def parse_request(row: RosterRow) -> UserCreate:
     except ValidationError as error:
         detail = error.errors()[0]
         raise RowError(f"{FIELD_LABELS[str(detail['loc'][0])]}: {format_validation_message(detail)}") from error
-    if request.email is None and "@" in row.login:
-        with suppress(ValueError):  # A login may contain "@" without being an address.
-            _, request.email = validate_email(row.login)
+    request.email = request.email or parse_email_address(row.login)
     return request
 
 

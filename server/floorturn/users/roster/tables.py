@@ -71,7 +71,7 @@ def is_strict_csv(lines: list[str], delimiter: str) -> bool:
     return True
 
 
-def iterate_text_rows(lines: list[str], delimiter: str) -> Iterator[TableRow]:
+def parse_text_rows(lines: list[str], delimiter: str) -> Iterator[TableRow]:
     """Only a row of several lines is checked strictly, because strict parsing refuses a space after a quoted cell."""
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
     first_line_index = 0
@@ -89,7 +89,7 @@ def read_text_tables(content: bytes) -> list[Table]:
     if match is None or "\x00" in str(match):
         raise RosterFileError("This isn't a CSV or .xlsx file that can be read. Save it as “CSV UTF-8” or .xlsx.")
     lines = StringIO(str(match), newline="").readlines()
-    return [build_table(None, iterate_text_rows(lines, delimiter)) for delimiter in DELIMITERS]
+    return [build_table(None, parse_text_rows(lines, delimiter)) for delimiter in DELIMITERS]
 
 
 def read_workbook_tables(content: bytes) -> list[Table]:

@@ -10,33 +10,14 @@ from fastapi.exceptions import RequestValidationError
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
-from floorturn.error_responses import ErrorRead, ErrorResponse
-from floorturn.errors import ApiError, InvalidInputError, RateLimitError
-from floorturn.middleware.size_limits import build_body_limit_response
+from floorturn.api.error_responses import ErrorRead, ErrorResponse
+from floorturn.api.size_limits import build_body_limit_response
+from floorturn.errors import ApiError, InvalidInputError, RateLimitError, format_validation_message
 
 logger = logging.getLogger(__name__)
 
 MAX_REPORTED_FIELD_COUNT = 100
 OUTAGE_RETRY_AFTER_S = 5
-
-# Keyed by pydantic's error type; the placeholders come from the error's context.
-VALIDATION_MESSAGES = {
-    "missing": "This is required.",
-    "string_too_short": "Use {min_length} or more characters.",
-    "string_too_long": "Use {max_length} characters or fewer.",
-    "string_pattern_mismatch": "This contains a character that can't be saved.",
-    "string_unicode": "This contains a character that can't be saved.",
-    "greater_than_equal": "Use {ge} or more.",
-    "less_than_equal": "Use {le} or less.",
-    "too_short": "Add at least {min_length}.",
-    "too_long": "The limit is {max_length}.",
-}
-
-
-def format_validation_message(detail: Mapping[str, Any]) -> str:
-    if template := VALIDATION_MESSAGES.get(detail["type"]):
-        return template.format(**detail.get("ctx", {}))
-    return str(detail["msg"]).removeprefix("Value error, ")
 
 
 def format_field_name(detail: Mapping[str, Any]) -> str:

@@ -7,7 +7,7 @@ from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from floorturn.error_responses import ErrorRead, ErrorResponse
+from floorturn.api.error_responses import ErrorRead, ErrorResponse
 
 KILOBYTE = 1024
 MAX_SOCKET_MESSAGE_LENGTH = 4 * KILOBYTE
