@@ -1,4 +1,4 @@
-"""The append-only audit log of a store's board."""
+"""The append-only audit log of a store's board. A trigger refuses updates."""
 
 from datetime import date, datetime
 from enum import StrEnum

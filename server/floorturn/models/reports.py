@@ -48,10 +48,8 @@ class ReportSettingsColumns(MappedAsDataclass, kw_only=True, eq=False):
 
     report_recipients: Mapped[list[str]] = mapped_column(default_factory=list)
     daily_send_time: Mapped[time] = mapped_column(default=time(7))
-    report_periods: Mapped[list[str]] = mapped_column(
-        default_factory=lambda: list(SCHEDULED_PERIODS), server_default="{day,week,month}"
-    )
-    excluded_report_sections: Mapped[list[str]] = mapped_column(default_factory=list, server_default="{}")
+    report_periods: Mapped[list[str]] = mapped_column(default_factory=lambda: list(SCHEDULED_PERIODS))
+    excluded_report_sections: Mapped[list[str]] = mapped_column(default_factory=list)
     # The latest send time that the scheduler has processed. After downtime it catches up from here.
     reports_scheduled_through: Mapped[datetime | None] = mapped_column(default=None)
 

@@ -5,7 +5,7 @@ from sqlalchemy import NullPool, create_engine, update
 from sqlalchemy.exc import IntegrityError
 
 from floorturn.database import build_driver_url
-from floorturn.models import Base, RepState, RepStatus, Role, Up
+from floorturn.models import Base, QueueEvent, RepState, RepStatus, Role, Up
 
 
 async def commit_statement(context, statement):
@@ -38,3 +38,10 @@ async def test_database_refuses_a_rep_on_two_floors(floor, factory, context):
 
     with pytest.raises(IntegrityError, match="uq_rep_statuses_checked_in_user_id"):
         await commit_statement(context, update(RepStatus).values(state=RepState.BREAK))
+
+
+async def test_database_refuses_an_update_of_an_event(floor, context):
+    await floor.check_in("A")
+
+    with pytest.raises(IntegrityError, match="queue_events is append-only"):
+        await commit_statement(context, update(QueueEvent).values(reason="Edited"))

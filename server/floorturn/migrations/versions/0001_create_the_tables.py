@@ -7,6 +7,15 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+REFUSE_EVENT_UPDATES = """
+CREATE FUNCTION refuse_queue_event_update() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    RAISE integrity_constraint_violation USING MESSAGE = 'queue_events is append-only';
+END
+$$;
+CREATE TRIGGER refuse_update BEFORE UPDATE ON queue_events EXECUTE FUNCTION refuse_queue_event_update();
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -14,17 +23,32 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("report_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("report_recipients", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("daily_send_time", sa.Time(), nullable=False),
+        sa.Column("report_periods", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("excluded_report_sections", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("reports_scheduled_through", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
     )
+    op.create_table(
+        "password_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_key", sa.Text(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_attempts")),
+    )
+    op.create_index(op.f("ix_password_attempts_account_key"), "password_attempts", ["account_key"], unique=False)
     op.create_table(
         "regions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("report_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("report_recipients", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("daily_send_time", sa.Time(), nullable=False),
+        sa.Column("report_periods", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("excluded_report_sections", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("reports_scheduled_through", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_regions_org_id"), initially="DEFERRED", deferrable=True
         ),
@@ -45,8 +69,8 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("store_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("region_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("store_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column("region_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.Column("disabled", sa.Boolean(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
         sa.Column("must_change_password", sa.Boolean(), nullable=False),
@@ -74,6 +98,60 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "report_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope", sa.Enum("store", "region", "org", name="scopetype", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("scope_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "week", "month", "custom", name="reportperiod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("from_date", sa.Date(), nullable=False),
+        sa.Column("to_date", sa.Date(), nullable=False),
+        sa.Column("requested_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", name="runstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("recipients", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("delivered_recipients", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["requested_by"],
+            ["users.id"],
+            name=op.f("fk_report_runs_requested_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_runs")),
+    )
+    op.create_index(
+        "ix_report_runs_due",
+        "report_runs",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_report_runs_requested_by_created_at"), "report_runs", ["requested_by", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_report_runs_scope_id_created_at"), "report_runs", ["scope_id", "created_at"], unique=False)
+    op.create_index(
+        "uq_report_runs_scheduled",
+        "report_runs",
+        ["scope", "scope_id", "period", "from_date"],
+        unique=True,
+        postgresql_where=sa.text("requested_by IS NULL"),
+    )
+    op.create_table(
         "stores",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -100,8 +178,11 @@ def upgrade() -> None:
         sa.Column("appointment_consumes_turn", sa.Boolean(), nullable=False),
         sa.Column("block_on_pending_outcome", sa.Boolean(), nullable=False),
         sa.Column("idle_alert_min", sa.Integer(), nullable=False),
-        sa.Column("report_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("report_recipients", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("daily_send_time", sa.Time(), nullable=False),
+        sa.Column("report_periods", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("excluded_report_sections", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
+        sa.Column("reports_scheduled_through", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id"], ["stores.id"], name=op.f("fk_board_rules_store_id"), initially="DEFERRED", deferrable=True
         ),
@@ -117,7 +198,7 @@ def upgrade() -> None:
             sa.Enum("yes_no", "single_choice", "number", name="questiontype", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("options", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("options", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("required", sa.Boolean(), nullable=False),
         sa.Column("counts_as_sold_value", sa.Text(), nullable=True),
         sa.Column("sort", sa.Integer(), nullable=False),
@@ -215,9 +296,9 @@ def upgrade() -> None:
         sa.Column("reserved_rep_id", sa.Uuid(), nullable=True),
         sa.Column("last_accepted_rep_id", sa.Uuid(), nullable=True),
         sa.Column("consumed_turn", sa.Boolean(), nullable=False),
-        sa.Column("offered_rep_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("skipped_rep_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("excluded_rep_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("offered_rep_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column("skipped_rep_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column("excluded_rep_ids", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("arrival_hour", sa.SmallInteger(), nullable=False),
@@ -230,7 +311,7 @@ def upgrade() -> None:
         postgresql.ExcludeConstraint(
             (sa.column("assigned_rep_id"), "="),
             where=sa.text("state IN ('pending', 'accepted')"),
-            deferrable=True,
+            deferrable="True",
             initially="DEFERRED",
             using="btree",
             name="ex_ups_one_active_up_per_rep",
@@ -275,11 +356,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'finished'"),
     )
     op.create_index(
+        "ix_ups_rep_history", "ups", ["store_id", "assigned_rep_id", "business_date", "created_at", "id"], unique=False
+    )
+    op.create_index(
         "ix_ups_results",
         "ups",
         ["store_id", "business_date"],
         unique=False,
-        postgresql_include=["assigned_rep_id", "visit_type", "state", "is_sold", "arrival_hour"],
+        postgresql_include=[
+            "assigned_rep_id",
+            "visit_type",
+            "state",
+            "is_sold",
+            "arrival_hour",
+            "assigned_at",
+            "accepted_at",
+        ],
     )
     op.create_table(
         "outcome_answers",
@@ -341,8 +433,8 @@ def upgrade() -> None:
         sa.Column("reason", sa.Text(), nullable=True),
         sa.Column("position_before", sa.Integer(), nullable=True),
         sa.Column("position_after", sa.Integer(), nullable=True),
-        sa.Column("queue_before", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("queue_after", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("queue_before", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
+        sa.Column("queue_after", postgresql.ARRAY(sa.Uuid(), dimensions=1), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_queue_events_actor_id"), initially="DEFERRED", deferrable=True
         ),
@@ -363,3 +455,10 @@ def upgrade() -> None:
         ["store_id", "business_date", "sequence"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_queue_events_store_id_rep_id_business_date_sequence"),
+        "queue_events",
+        ["store_id", "rep_id", "business_date", "sequence"],
+        unique=False,
+    )
+    op.execute(REFUSE_EVENT_UPDATES)
