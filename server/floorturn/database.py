@@ -1,8 +1,10 @@
-"""Engine construction and migrations."""
+"""Engines, sessions and migrations."""
 
 from alembic import command
 from alembic.config import Config
+from psycopg.errors import UniqueViolation
 from sqlalchemy import URL, NullPool, create_engine, make_url
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -54,6 +56,10 @@ def create_poll_engine(database_url: str) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False, autoflush=False)
+
+
+def is_unique_violation(error: IntegrityError, constraint_name: str) -> bool:
+    return isinstance(error.orig, UniqueViolation) and error.orig.diag.constraint_name == constraint_name
 
 
 def apply_migrations(database_url: str) -> None:

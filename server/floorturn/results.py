@@ -3,13 +3,13 @@
 from pydantic import computed_field
 from sqlalchemy import func
 
-from floorturn.models import Up, UpState, has_up_state
+from floorturn.models import ACCEPTED_UP_STATES, Up, UpState, has_up_state
 from floorturn.schema_types import ResponseSchema
 
 IS_TRAFFIC = ~has_up_state(UpState.CANCELLED)
 
 # An up that is only offered to a rep is not yet that rep's customer.
-IS_ACCEPTED_VISIT = has_up_state(UpState.ACCEPTED, UpState.FINISHED, UpState.OUTCOME_LOGGED)
+IS_ACCEPTED_VISIT = has_up_state(*ACCEPTED_UP_STATES)
 
 RESULT_COUNT_COLUMNS = (
     func.count().filter(IS_TRAFFIC).label("traffic_count"),

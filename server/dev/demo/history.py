@@ -11,7 +11,7 @@ from dev.demo.showcase import simulate_showcase_day
 from dev.demo.simulation import FloorSimulation
 from floorturn.board.rotation.closing import apply_midnight_reset
 from floorturn.board.state import BoardState
-from floorturn.clock import to_instant, to_local_date
+from floorturn.clock import get_day_end, to_instant, to_local_date
 from floorturn.models import (
     Base,
     BoardRules,
@@ -41,7 +41,7 @@ def simulate_history(board: BoardState, demo_store: DemoStore, manager_id: UUID)
         factor = WEEKDAY_TRAFFIC_FACTORS[store.business_date.weekday()] * random.uniform(0.8, 1.2)
         opening_time = to_instant(store.business_date, time(9), store.timezone)
         next_date = store.business_date + timedelta(days=1)
-        midnight = to_instant(next_date, time(0), store.timezone)
+        midnight = get_day_end(store.business_date, store.timezone)
         shift_reps = random.sample(reps, len(reps) - 3)
         if next_date == today:
             # A pending outcome blocks its rep, so only the reps who have today off leave any.

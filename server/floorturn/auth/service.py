@@ -13,7 +13,7 @@ from floorturn.auth.tokens import AccessClaims, create_access_token, derive_next
 from floorturn.context import UnitOfWork
 from floorturn.errors import ForbiddenError, InvalidInputError, UnauthenticatedError
 from floorturn.models import AuthSession, User
-from floorturn.notifications import Channel, publish_notification
+from floorturn.sql.notifications import Channel, publish_notification
 
 # Counted from the latest refresh.
 AUTH_SESSION_LIFETIME = timedelta(days=30)

@@ -3,14 +3,14 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from floorturn.board.schemas import QueueEventPage, QueueEventRead
 from floorturn.board.state import find_position
 from floorturn.models import EventKind, QueueEvent, Role, Store, Up, User
-from floorturn.schema_types import PAGE_SIZE
+from floorturn.sql.lists import select_page
 
 Actor = aliased(User)
 Rep = aliased(User)
@@ -20,10 +20,8 @@ EVENTS_QUERY = (
     .outerjoin(Actor, Actor.id == QueueEvent.actor_id)
     .outerjoin(Rep, Rep.id == QueueEvent.rep_id)
     .outerjoin(Up, Up.id == QueueEvent.up_id)
-    # Notes save as the rep types: their events belong in the audit log, but would flood the feed.
+    # Notes save as the rep types: their events belong in the audit log, but are too many for this list.
     .where(QueueEvent.kind != EventKind.EDIT_DETAILS)
-    .order_by(QueueEvent.business_date.desc(), QueueEvent.sequence.desc())
-    .limit(PAGE_SIZE + 1)
 )
 
 
@@ -76,8 +74,6 @@ async def list_events(
         query = query.where(QueueEvent.rep_id == rep_id)
     if business_date is not None:
         query = query.where(QueueEvent.business_date == business_date)
-    if cursor is not None:
-        last_event = aliased(QueueEvent)
-        last_key = select(last_event.business_date, last_event.sequence).where(last_event.id == cursor)
-        query = query.where(tuple_(QueueEvent.business_date, QueueEvent.sequence) < last_key.scalar_subquery())
+    is_cursor_row = QueueEvent.id == cursor if cursor else None
+    query = select_page(query, (QueueEvent.business_date, QueueEvent.sequence), is_cursor_row, descending=True)
     return QueueEventPage.from_overfetch([build_event_read(viewer, *row) for row in await session.execute(query)])

@@ -12,7 +12,7 @@ import psycopg
 from psycopg.conninfo import make_conninfo
 
 from floorturn.database import CONNECTION_PARAMETERS
-from floorturn.notifications import Channel
+from floorturn.sql.notifications import Channel
 
 logger = logging.getLogger(__name__)
 

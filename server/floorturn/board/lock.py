@@ -24,7 +24,7 @@ from floorturn.models import (
     User,
     has_up_state,
 )
-from floorturn.notifications import Channel
+from floorturn.sql.notifications import Channel
 
 STORE_ID = bindparam("store_id", type_=Store.id.type)
 UP_ID = bindparam("up_id", type_=Up.id.type)

@@ -3,7 +3,6 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from psycopg.errors import UniqueViolation
 from sqlalchemy.exc import IntegrityError
 
 from floorturn.board.lock import lock_board, lock_up
@@ -12,6 +11,7 @@ from floorturn.board.rotation.visits import require_assigned_rep
 from floorturn.board.schemas import QueueRequest, UpCreate, UpStepRequest, UpUpdate
 from floorturn.board.state import BoardState
 from floorturn.context import UnitOfWork
+from floorturn.database import is_unique_violation
 from floorturn.errors import ConflictError, ForbiddenError, NotFoundError
 from floorturn.models import EventKind, RepStatus, Role, Up, User
 from floorturn.models.rep_statuses import ONE_STORE_PER_REP_INDEX
@@ -24,10 +24,6 @@ def resolve_rep_id(actor: User, rep_id: UUID | None) -> UUID | None:
     if rep_id not in (None, actor.id):
         raise ForbiddenError
     return actor.id
-
-
-def is_unique_violation(error: IntegrityError, constraint_name: str) -> bool:
-    return isinstance(error.orig, UniqueViolation) and error.orig.diag.constraint_name == constraint_name
 
 
 async def change_rep_status(

@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from floorturn.auth.access import MANAGER_ROLES, UserScope
 from floorturn.board.schemas import BoardRead, BoardRepRead, UpRead
 from floorturn.board.state import is_rep_blocked, is_rep_eligible
-from floorturn.json_queries import select_json_row, select_json_rows
 from floorturn.models import (
     OPEN_UP_STATES,
     BoardRules,
@@ -24,6 +23,7 @@ from floorturn.models import (
     has_up_state,
 )
 from floorturn.results import IS_ACCEPTED_VISIT, IS_TRAFFIC, RESULT_COUNT_COLUMNS
+from floorturn.sql.json_queries import select_json_row, select_json_rows
 
 PENDING_OUTCOME_LIMIT = 20
 

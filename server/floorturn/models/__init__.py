@@ -15,12 +15,22 @@ from floorturn.models.reports import (
     RunStatus,
     ScopeType,
 )
-from floorturn.models.ups import OPEN_UP_STATES, Up, UpState, VisitType, has_up_state
+from floorturn.models.ups import (
+    ACCEPTED_UP_STATES,
+    OPEN_UP_STATES,
+    VISIT_TYPE_LABELS,
+    Up,
+    UpState,
+    VisitType,
+    has_up_state,
+)
 from floorturn.models.users import AuthSession, Role, User
 
 __all__ = [
+    "ACCEPTED_UP_STATES",
     "OPEN_UP_STATES",
     "SCHEDULED_PERIODS",
+    "VISIT_TYPE_LABELS",
     "AuthSession",
     "Base",
     "BoardRules",

@@ -18,6 +18,9 @@ class VisitType(StrEnum):
     APPOINTMENT = "appointment"
 
 
+VISIT_TYPE_LABELS = {VisitType.WALK_IN: "Walk-in", VisitType.BE_BACK: "Be-back", VisitType.APPOINTMENT: "Appointment"}
+
+
 class UpState(StrEnum):
     UNASSIGNED = "unassigned"
     PENDING = "pending"
@@ -29,6 +32,7 @@ class UpState(StrEnum):
 
 
 OPEN_UP_STATES = (UpState.UNASSIGNED, UpState.PENDING, UpState.ACCEPTED)
+ACCEPTED_UP_STATES = (UpState.ACCEPTED, UpState.FINISHED, UpState.OUTCOME_LOGGED)
 
 
 class Up(Base, kw_only=True):

@@ -4,20 +4,19 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, func, select, tuple_
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from floorturn.auth.access import can_access_store, get_accessible_store
 from floorturn.board.snapshot import UP_COLUMNS
 from floorturn.clock import to_local_date
 from floorturn.context import UnitOfWork
 from floorturn.errors import NotFoundError
-from floorturn.json_queries import select_json_rows
 from floorturn.models import OutcomeAnswer, Role, Store, Up, User, has_up_state
 from floorturn.outcomes.schemas import RepResultsRead, UpDetailRead, UpFilter, UpPage
 from floorturn.results import IS_ACCEPTED_VISIT, RESULT_COUNT_COLUMNS, ResultCounts
-from floorturn.schema_types import PAGE_SIZE
+from floorturn.sql.json_queries import select_json_rows
+from floorturn.sql.lists import contains_all_words, select_page
 
 ANSWERS = select_json_rows(
     select(OutcomeAnswer.question_id, OutcomeAnswer.value).where(OutcomeAnswer.up_id == Up.id), Up
@@ -50,14 +49,9 @@ async def list_ups(session: AsyncSession, viewer: User, filters: UpFilter) -> Up
         query = query.where(has_up_state(filters.state))
     if filters.accepted_only:
         query = query.where(IS_ACCEPTED_VISIT)
-    for word in filters.search.split():
-        searched_text = func.concat_ws(" ", Up.customer_label, Up.note, Up.rep_note)
-        query = query.where(searched_text.icontains(word, autoescape=True))
-    if filters.cursor is not None:
-        last_up = aliased(Up)
-        last_key = select(last_up.business_date, last_up.created_at, last_up.id).where(last_up.id == filters.cursor)
-        query = query.where(tuple_(Up.business_date, Up.created_at, Up.id) < last_key.scalar_subquery())
-    query = query.order_by(Up.business_date.desc(), Up.created_at.desc(), Up.id.desc()).limit(PAGE_SIZE + 1)
+    query = query.where(contains_all_words(filters.search, Up.customer_label, Up.note, Up.rep_note))
+    is_cursor_row = Up.id == filters.cursor if filters.cursor else None
+    query = select_page(query, (Up.business_date, Up.created_at, Up.id), is_cursor_row, descending=True)
     return UpPage.from_overfetch([UpDetailRead.model_validate(row) for row in await session.execute(query)])
 
 

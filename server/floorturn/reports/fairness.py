@@ -9,7 +9,6 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.clock import get_day_end
-from floorturn.json_queries import AnySelect
 from floorturn.models import EventKind, QueueEvent, Store, Up, UpState, User, has_up_state
 from floorturn.reports.periods import DateRange
 from floorturn.reports.queries import (
@@ -20,6 +19,7 @@ from floorturn.reports.queries import (
 )
 from floorturn.reports.schemas import RepFairness
 from floorturn.results import IS_ACCEPTED_VISIT
+from floorturn.sql.json_queries import AnySelect
 
 SECONDS_PER_HOUR = 3600
 # A time zone edit between a check-in and its leaving event can give them different business dates.

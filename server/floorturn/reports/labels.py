@@ -1,11 +1,10 @@
 """Wording that the e-mail and the export share."""
 
-from floorturn.models import QuestionType, ReportSection, VisitType
+from floorturn.models import QuestionType, ReportSection
 from floorturn.reports.schemas import ChoiceCount, QuestionResults
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 
-VISIT_TYPE_LABELS = {VisitType.WALK_IN: "Walk-in", VisitType.BE_BACK: "Be-back", VisitType.APPOINTMENT: "Appointment"}
 
 SECTION_TITLES = {
     ReportSection.TRAFFIC: "Traffic",

@@ -4,9 +4,8 @@ from datetime import datetime, timedelta
 from math import ceil
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from floorturn.auth.access import MANAGER_ROLES
 from floorturn.errors import ConflictError, NotFoundError, RateLimitError
@@ -14,7 +13,7 @@ from floorturn.models import ReportRun, RunStatus, User
 from floorturn.reports.run_schemas import ReportRunCreate, ReportRunPage, ReportRunRead
 from floorturn.reports.scopes import Scope, can_access_scope, find_scope, get_accessible_scope
 from floorturn.reports.settings import list_recipients
-from floorturn.schema_types import PAGE_SIZE
+from floorturn.sql.lists import select_page
 
 MAX_HOURLY_RUN_COUNT = 30
 RUN_LIMIT_WINDOW = timedelta(hours=1)
@@ -85,14 +84,7 @@ async def requeue_failed_run(session: AsyncSession, user: User, run_id: UUID, no
 
 
 async def list_runs(session: AsyncSession, scope: Scope, cursor: UUID | None) -> ReportRunPage:
-    query = (
-        select(ReportRun)
-        .where(ReportRun.scope_id == scope.id)
-        .order_by(ReportRun.created_at.desc(), ReportRun.id.desc())
-        .limit(PAGE_SIZE + 1)
-    )
-    if cursor is not None:
-        last_run = aliased(ReportRun)
-        last_key = select(last_run.created_at, last_run.id).where(last_run.id == cursor)
-        query = query.where(tuple_(ReportRun.created_at, ReportRun.id) < last_key.scalar_subquery())
+    query = select(ReportRun).where(ReportRun.scope_id == scope.id)
+    is_cursor_row = ReportRun.id == cursor if cursor else None
+    query = select_page(query, (ReportRun.created_at, ReportRun.id), is_cursor_row, descending=True)
     return ReportRunPage.from_overfetch([ReportRunRead.model_validate(run) for run in await session.scalars(query)])

@@ -4,11 +4,10 @@ from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from itertools import groupby
 
-from floorturn.models import QuestionType, ReportSection
+from floorturn.models import VISIT_TYPE_LABELS, QuestionType, ReportSection
 from floorturn.reports.csv_files import CsvFile, build_csv_file
 from floorturn.reports.labels import (
     SECTION_TITLES,
-    VISIT_TYPE_LABELS,
     WEEKDAY_NAMES,
     format_choice_label,
     format_hour,

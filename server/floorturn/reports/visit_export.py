@@ -8,18 +8,18 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.clock import to_local_time
 from floorturn.errors import InvalidInputError
-from floorturn.json_queries import AnySelect
-from floorturn.models import QuestionSnapshot, QuestionType, ScopeType, Store, Up, UpState, User
+from floorturn.models import VISIT_TYPE_LABELS, QuestionSnapshot, QuestionType, ScopeType, Store, Up, UpState, User
 from floorturn.outcomes.history import ANSWERS
 from floorturn.reports.answers import list_question_results
 from floorturn.reports.csv_files import CsvFile, build_csv_file
-from floorturn.reports.labels import VISIT_TYPE_LABELS, format_question_label
+from floorturn.reports.labels import format_question_label
 from floorturn.reports.periods import DateRange
 from floorturn.reports.queries import ACCEPT_SECONDS, VISIT_SECONDS, is_up_in_report, round_seconds
 from floorturn.reports.schemas import QuestionResults
 from floorturn.reports.scopes import Scope
 from floorturn.results import IS_ACCEPTED_VISIT, IS_TRAFFIC
 from floorturn.spreadsheets import BYTE_ORDER_MARK, format_csv
+from floorturn.sql.json_queries import AnySelect
 
 MAX_VISIT_COUNT = 200_000
 # Rows formatted between two awaits. Small, so that an export does not stall the event loop.

@@ -10,7 +10,7 @@ from floorturn.board.lock import lock_board
 from floorturn.board.rotation.closing import change_timezone, close_floor
 from floorturn.context import UnitOfWork
 from floorturn.models import EventKind, Region, Store, User
-from floorturn.notifications import Channel, publish_notification
+from floorturn.sql.notifications import Channel, publish_notification
 from floorturn.stores.defaults import add_store_with_defaults
 from floorturn.stores.regions import get_region, list_organization_regions
 from floorturn.stores.schemas import StoreCreate, StoreRead, StoreUpdate

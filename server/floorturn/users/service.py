@@ -2,11 +2,9 @@
 
 from uuid import UUID
 
-from psycopg.errors import UniqueViolation
-from sqlalchemy import exists, func, select, tuple_
+from sqlalchemy import exists, func, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from floorturn.auth.access import get_accessible_store
 from floorturn.auth.passwords import generate_temporary_password, hash_temporary_password
@@ -15,10 +13,11 @@ from floorturn.auth.service import end_user_sessions
 from floorturn.board.lock import REFRESH_OPTIONS, lock_board
 from floorturn.board.roster import add_rep_statuses, delete_rep_status
 from floorturn.context import UnitOfWork
+from floorturn.database import is_unique_violation
 from floorturn.errors import ConflictError, InvalidInputError, NotFoundError
 from floorturn.models import Role, User
-from floorturn.notifications import Channel, publish_notification
-from floorturn.schema_types import PAGE_SIZE
+from floorturn.sql.lists import contains_all_words, select_page
+from floorturn.sql.notifications import Channel, publish_notification
 from floorturn.users import permissions
 from floorturn.users.schemas import UserCreate, UserCredentialsRead, UserFilter, UserPage, UserUpdate
 
@@ -32,17 +31,9 @@ async def list_users(session: AsyncSession, manager: User, filters: UserFilter) 
         query = query.where(User.store_ids.contains([store.id]))
     if filters.role is not None:
         query = query.where(User.role == filters.role)
-    for word in filters.search.split():
-        searched_text = func.concat_ws(" ", User.display_name, User.auth_subject, User.email)
-        query = query.where(searched_text.icontains(word, autoescape=True))
-    sort_key = (func.lower(User.display_name), User.id)
-    if filters.cursor is not None:
-        last_user = aliased(User)
-        last_key = select(func.lower(last_user.display_name), last_user.id).where(
-            last_user.id == filters.cursor, last_user.org_id == manager.org_id
-        )
-        query = query.where(tuple_(*sort_key) > last_key.scalar_subquery())
-    users = await session.scalars(query.order_by(*sort_key).limit(PAGE_SIZE + 1))
+    query = query.where(contains_all_words(filters.search, User.display_name, User.auth_subject, User.email))
+    is_cursor_row = (User.id == filters.cursor) & (User.org_id == manager.org_id) if filters.cursor else None
+    users = await session.scalars(select_page(query, (func.lower(User.display_name), User.id), is_cursor_row))
     return UserPage.from_overfetch([UserRead.model_validate(user) for user in users])
 
 
@@ -70,7 +61,7 @@ async def flush_users(session: AsyncSession) -> None:
     try:
         await session.flush()
     except IntegrityError as error:
-        if isinstance(error.orig, UniqueViolation) and error.orig.diag.constraint_name == "uq_users_auth_subject":
+        if is_unique_violation(error, "uq_users_auth_subject"):
             raise InvalidInputError({"auth_subject": LOGIN_TAKEN_MESSAGE}) from error
         raise
 

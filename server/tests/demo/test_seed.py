@@ -49,15 +49,20 @@ async def test_rep_statuses_agree_with_ups_and_answers(context, clock, utc_hour)
             assert (rep.user_id, rep.state) == (up.assigned_rep_id, BUSY_REP_STATES[up.state])
 
 
-async def test_first_store_shows_every_rep_group_with_the_demo_accounts_first(context, client, clock):
+@pytest.fixture
+async def first_store_reps(context, client):
     await seed_demo(context)
+    return (await get_first_store_board(client))["reps"]
 
-    reps = (await get_first_store_board(client))["reps"]
 
-    assert [rep["display_name"] for rep in reps if rep["is_eligible"]][:3] == [
-        "Maya Chen",
-        "Luis Ortega",
-        "Dana Brooks",
-    ]
-    assert {rep["state"] for rep in reps} == {"available", "with_customer", "awaiting_outcome", "break", "off"}
-    assert datetime.fromisoformat(reps[4]["idle_threshold_at"]) <= clock.now
+async def test_demo_accounts_are_first_in_the_first_stores_queue(first_store_reps):
+    eligible_names = [rep["display_name"] for rep in first_store_reps if rep["is_eligible"]]
+
+    assert eligible_names[:3] == ["Maya Chen", "Luis Ortega", "Dana Brooks"]
+
+
+async def test_first_store_shows_every_rep_group_of_the_dashboard(first_store_reps, clock):
+    states = {rep["state"] for rep in first_store_reps}
+
+    assert states == {"available", "with_customer", "awaiting_outcome", "break", "off"}
+    assert datetime.fromisoformat(first_store_reps[4]["idle_threshold_at"]) <= clock.now

@@ -3,6 +3,7 @@ import pytest
 from floorturn.board.jobs import expire_deadlines
 from floorturn.models import Role
 from floorturn.push import dispatcher
+from tests.support.api_user import read_json
 from tests.support.pushes import list_push_recipient_ids, wait_for_gateway_calls
 
 
@@ -124,3 +125,22 @@ async def test_stalled_push_is_abandoned_after_the_timeout(floor, context, push_
     await wait_for_gateway_calls(context)
 
     assert context.push_dispatcher.tasks == set()
+
+
+async def test_admin_is_alerted_for_a_store_without_an_enabled_manager(floor, admin, context, expire_offers):
+    await floor.check_in("A")
+    await floor.log_customer()
+    read_json(await admin.patch(f"/users/{floor.manager.id}", {"disabled": True}))
+
+    await expire_offers()
+
+    assert await list_push_recipient_ids(context, "up_needs_manager") == [admin.id]
+
+
+async def test_admin_is_not_alerted_for_a_store_with_a_manager(floor, admin, context, expire_offers):
+    await floor.check_in("A")
+    await floor.log_customer()
+
+    await expire_offers()
+
+    assert await list_push_recipient_ids(context, "up_needs_manager") == [floor.manager.id]

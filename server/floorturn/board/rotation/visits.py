@@ -4,9 +4,7 @@ from uuid import UUID
 
 from floorturn.board.state import BoardState
 from floorturn.errors import ConflictError
-from floorturn.models import EventKind, RepState, RepStatus, Up, UpState
-
-ACCEPTED_STATES = (UpState.ACCEPTED, UpState.FINISHED, UpState.OUTCOME_LOGGED)
+from floorturn.models import ACCEPTED_UP_STATES, EventKind, RepState, RepStatus, Up, UpState
 
 
 def require_assigned_rep(up: Up, rep_id: UUID | None) -> UUID:
@@ -27,7 +25,7 @@ def require_finished_up(up: Up) -> None:
 
 def accept_up(board: BoardState, up: Up, rep_id: UUID | None) -> None:
     rep_id = require_assigned_rep(up, rep_id)
-    if up.state in ACCEPTED_STATES:
+    if up.state in ACCEPTED_UP_STATES:
         return
     rep = board.get_rep(rep_id)
     with board.record_event(EventKind.ACCEPT, rep_id, up):

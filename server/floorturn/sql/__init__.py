@@ -1,0 +1,1 @@
+"""SQL building blocks that several features share."""
