@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useId, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles } from '@/config/theme';
 
+import { acceptPress } from './doubleTapGuard';
 import { getSpaceKeyProps } from './getSpaceKeyProps';
 
 export interface TouchableProps extends Omit<PressableProps, 'children' | 'style'> {
@@ -11,12 +12,14 @@ export interface TouchableProps extends Omit<PressableProps, 'children' | 'style
 }
 
 /** The base of every control: a button that tints its background on hover and press. */
-export function Touchable({ style, children, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ style, children, onPress, ...pressableProps }: TouchableProps): ReactElement {
   const styles = useStyles();
+  const controlId = useId();
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
+      onPress={onPress && ((event) => acceptPress(controlId, event) && onPress(event))}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={[styles.container, style]}
