@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useGetCurrentUserQuery, useListStoresQuery } from '@/api/generated';
 import { ToastHost } from '@/components/Toast/ToastHost';
 import type { Theme } from '@/config/colors';
 import { useTheme } from '@/config/theme';
+import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLayout } from '@/hooks/useLayout';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
@@ -43,10 +43,7 @@ export function SignedInApp(): ReactElement {
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   const hasTabs = routes.tabs.length > 0;
 
-  // These subscriptions keep the stored user and store list current.
-  useGetCurrentUserQuery();
-  useListStoresQuery();
-
+  useAccountRefresh();
   usePushRegistration();
 
   return (

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildBoard } from '@/testing/boardFactories';
+import { advanceTime, renderApp } from '@/testing/renderApp';
+import { publishBoard } from '@/testing/repActions';
+import { buildRepBoard, OUT_OF_QUEUE } from '@/testing/repFactories';
+import { buildStore, buildUser } from '@/testing/sessionFactories';
+
+test('a rep who is promoted while signed in gets the manager tabs', async () => {
+  const { fakeApi } = await renderApp({ responses: { getBoard: buildRepBoard() } });
+
+  fakeApi.respond({ getCurrentUser: buildUser({ role: 'store_manager' }) });
+  await publishBoard(fakeApi, buildBoard({ reps: [] }));
+
+  expect(await screen.findByLabelText('Manage')).toBeOnTheScreen();
+});
+
+test('a rep whose only store is deactivated cannot check in', async () => {
+  const { fakeApi } = await renderApp({ responses: { getBoard: buildRepBoard() } });
+
+  fakeApi.respond({ listStores: [buildStore({ active: false })] });
+  await publishBoard(fakeApi, buildRepBoard({ ...OUT_OF_QUEUE, state: 'off' }));
+
+  expect(await screen.findByText("You're not at a store yet")).toBeOnTheScreen();
+});
+
+test('a change that leaves the board unchanged appears within a minute', async () => {
+  const { fakeApi } = await renderApp({ responses: { getBoard: buildRepBoard() } });
+
+  fakeApi.respond({ listStores: [buildStore({ name: 'Lakeside RV' })] });
+  await advanceTime(61_000);
+
+  expect(screen.getByText('Lakeside RV')).toBeOnTheScreen();
+});
