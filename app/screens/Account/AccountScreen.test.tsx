@@ -1,6 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { advanceTime, navigateTo, renderApp } from '@/testing/renderApp';
+import { goOffline, pressButton, submitResult } from '@/testing/repActions';
+import { buildAwaitingBoard } from '@/testing/repFactories';
 
 const openAccount = () => navigateTo('Tabs', { screen: 'AccountTab' });
 
@@ -38,6 +40,17 @@ test('signing out offline still removes the stored session', async () => {
 
   await restartApp();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('the sign-out confirmation warns of an unsent outcome', async () => {
+  const { fakeApi } = await renderApp({ responses: { getBoard: buildAwaitingBoard() } });
+  await goOffline(fakeApi);
+  await submitResult('Sold');
+  await openAccount();
+
+  await pressButton(/On this device only/);
+
+  expect(screen.getByText(/^1 outcome hasn't been sent/)).toBeOnTheScreen();
 });
 
 test('a cold start offline keeps the session and disables the password change', async () => {

@@ -16,6 +16,7 @@ import { spacing } from '@/config/layout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectOutboxOutcomes } from '@/store/outboxSlice';
 import { selectThemePreference, themeSelected } from '@/store/preferencesSlice';
 import { signOut } from '@/store/signOut';
 
@@ -29,6 +30,8 @@ export function AccountScreen(): ReactElement {
   const user = useCurrentUser();
   const isOffline = useIsOffline();
   const themePreference = useAppSelector(selectThemePreference);
+  const unsentOutcomeCount = useAppSelector((state) => selectOutboxOutcomes(state, user.id).length);
+  const signOutMessage = t(user.role === 'rep' ? 'account.signOutRepMessage' : 'account.signOutMessage');
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -73,7 +76,11 @@ export function AccountScreen(): ReactElement {
       <ConfirmPanel
         visible={isConfirmingSignOut}
         title={t('account.signOutTitle')}
-        message={t(user.role === 'rep' ? 'account.signOutRepMessage' : 'account.signOutMessage')}
+        message={
+          unsentOutcomeCount > 0
+            ? `${t('account.unsentOutcomes', { count: unsentOutcomeCount })} ${signOutMessage}`
+            : signOutMessage
+        }
         confirmLabel={t('auth.signOut')}
         destructive
         onConfirm={() => dispatch(signOut())}
