@@ -7,8 +7,9 @@ import { REP_STATE_APPEARANCE } from '@/config/appearance';
 import { joinDetails } from './describeUp';
 
 /** "Available · #2 in the queue" */
-export function describeRepStatus({ state, queue_position: position }: BoardRepRead): string {
-  return joinDetails(t(`common.repState.${state}`), position !== null && t('floor.rep.queuePosition', { position }));
+export function describeRepStatus({ state, is_blocked, queue_position: position }: BoardRepRead): string {
+  const stateLabel = is_blocked ? t('floor.rep.outcomeNeeded') : t(`common.repState.${state}`);
+  return joinDetails(stateLabel, position !== null && t('floor.rep.queuePosition', { position }));
 }
 
 export function buildRepOption(rep: BoardRepRead): SelectionOption {

@@ -72,5 +72,9 @@ export function describeWaitCause(up: UpRead, board: BoardRead | undefined): str
   if (!rep) {
     return t('floor.waiting.noRep');
   }
-  return t(`floor.waiting.reserved.${WAIT_CAUSES[rep.state]}`, { name: rep.display_name });
+  const cause = WAIT_CAUSES[rep.state];
+  const sentence = t(`floor.waiting.reserved.${cause}`, { name: rep.display_name });
+  const isBlockedOnReturn =
+    (cause === 'off' || cause === 'break') && board?.block_on_pending_outcome && rep.pending_outcome_count > 0;
+  return isBlockedOnReturn ? t('floor.waiting.outcomeFirst', { sentence }) : sentence;
 }

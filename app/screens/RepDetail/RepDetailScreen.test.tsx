@@ -26,6 +26,12 @@ test('shows the closing percentage with its counts', async () => {
   expect(screen.getByText('1 of 4 sold 2 pending')).toBeOnTheScreen();
 });
 
+test('shows that a pending outcome blocks a rep in the queue', async () => {
+  await renderRepDetail(buildResponses({ queue_position: 1, is_blocked: true }));
+
+  expect(screen.getByText('Outcome needed · #1 in the queue')).toBeOnTheScreen();
+});
+
 test('shows a dash for a period without outcomes', async () => {
   await renderRepDetail(buildResponses());
 
