@@ -11,7 +11,7 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 }));
 jest.mock('react-native-modal-datetime-picker', () => jest.fn(() => null));
 jest.mock('react-native-sound', () => {
-  const Sound = jest.fn(() => ({ play: jest.fn(), release: jest.fn(), setNumberOfLoops: jest.fn() }));
+  const Sound = jest.fn(() => ({ play: jest.fn(), release: jest.fn() }));
   return Object.assign(Sound, { MAIN_BUNDLE: '/bundle', setCategory: jest.fn() });
 });
 

@@ -7,6 +7,7 @@ const SoundMock = Sound as unknown as jest.Mock;
 
 const getPlayer = () => SoundMock.mock.results[0]?.value;
 const finishLoading = (error: object | null = null) => SoundMock.mock.calls[0][2](error);
+const finishPlayback = () => getPlayer().play.mock.calls[0][0](true);
 
 test('loads the file from the packaged sounds directory', () => {
   playSound('chime');
@@ -16,23 +17,34 @@ test('loads the file from the packaged sounds directory', () => {
 });
 
 test('the up alert uses a category that silent mode does not mute', () => {
-  loopSound('upAlert');
+  loopSound('upAlert', 60_000);
 
   const expectedArguments = Platform.OS === 'android' ? ['Alarm', true] : ['Playback', false];
   expect(Sound.setCategory).toHaveBeenCalledWith(...expectedArguments);
 });
 
-test('loopSound repeats without a limit', () => {
-  loopSound('upAlert');
-
+test('loopSound repeats within its duration', () => {
+  loopSound('upAlert', 60_000);
   finishLoading();
 
-  expect(getPlayer().setNumberOfLoops).toHaveBeenCalledWith(-1);
+  finishPlayback();
+
+  expect(getPlayer().play).toHaveBeenCalledTimes(2);
+});
+
+test('loopSound ends after its duration without a timer', () => {
+  loopSound('upAlert', 60_000);
+  finishLoading();
+  jest.setSystemTime(Date.now() + 60_000);
+
+  finishPlayback();
+
   expect(getPlayer().play).toHaveBeenCalledTimes(1);
+  expect(getPlayer().release).toHaveBeenCalledTimes(1);
 });
 
 test('stopping a loop releases its player', () => {
-  const stopSound = loopSound('upAlert');
+  const stopSound = loopSound('upAlert', 60_000);
   finishLoading();
 
   stopSound();
@@ -41,7 +53,7 @@ test('stopping a loop releases its player', () => {
 });
 
 test('a loop stopped while loading never plays', () => {
-  const stopSound = loopSound('upAlert');
+  const stopSound = loopSound('upAlert', 60_000);
 
   stopSound();
   finishLoading();
@@ -53,7 +65,7 @@ test('playSound releases its player when playback ends', () => {
   playSound('chime');
   finishLoading();
 
-  getPlayer().play.mock.calls[0][0](true);
+  finishPlayback();
 
   expect(getPlayer().release).toHaveBeenCalledTimes(1);
 });

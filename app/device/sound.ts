@@ -5,7 +5,6 @@ import type { Cleanup, SoundName } from './types';
 
 const FILE_NAMES: Record<SoundName, string> = { upAlert: 'up_alert.mp3', chime: 'chime.mp3' };
 const SOUND_DIRECTORY = Platform.OS === 'android' ? 'asset:/sounds' : `${Sound.MAIN_BUNDLE}/sounds`;
-const INFINITE_LOOP_COUNT = -1;
 
 function setAudioCategory(soundName: SoundName): void {
   if (Platform.OS === 'android') {
@@ -20,7 +19,8 @@ function setAudioCategory(soundName: SoundName): void {
 
 // Each playback has its own player and releases it: on iOS the library restarts its last
 // player, even a stopped one, when an interruption such as a phone call ends.
-function startPlayback(soundName: SoundName, loopCount: number): Cleanup {
+function startPlayback(soundName: SoundName, durationMs: number): Cleanup {
+  const endsAt = Date.now() + durationMs;
   let isStopped = false;
   setAudioCategory(soundName);
   const player = new Sound(FILE_NAMES[soundName], SOUND_DIRECTORY, (error: unknown) => {
@@ -29,10 +29,18 @@ function startPlayback(soundName: SoundName, loopCount: number): Cleanup {
     } else if (isStopped) {
       player.release();
     } else {
-      player.setNumberOfLoops(loopCount);
-      player.play(() => player.release());
+      player.play(handleCompletion);
     }
   });
+
+  function handleCompletion(isSuccess: boolean): void {
+    if (isSuccess && !isStopped && Date.now() < endsAt) {
+      player.play(handleCompletion);
+    } else {
+      player.release();
+    }
+  }
+
   return () => {
     isStopped = true;
     player.release();
@@ -47,6 +55,7 @@ export function playSound(soundName: SoundName): void {
   startPlayback(soundName, 0);
 }
 
-export function loopSound(soundName: SoundName): Cleanup {
-  return startPlayback(soundName, INFINITE_LOOP_COUNT);
+/** Ends by itself after `durationMs`: Android pauses timers in the background, so the caller may never stop it. */
+export function loopSound(soundName: SoundName, durationMs: number): Cleanup {
+  return startPlayback(soundName, durationMs);
 }

@@ -40,6 +40,6 @@ export function playSound(soundName: SoundName): void {
   startPlayback(soundName, false);
 }
 
-export function loopSound(soundName: SoundName): Cleanup {
-  return startPlayback(soundName, true);
-}
+/** Ignores `durationMs`: a background tab runs timers, so the caller stops the loop on time. */
+export const loopSound: (soundName: SoundName, durationMs: number) => Cleanup = (soundName) =>
+  startPlayback(soundName, true);

@@ -15,11 +15,12 @@ export function vibrateOnce(): void {
   runVibrationPattern(PULSE_DURATION_MS);
 }
 
-export function loopVibration(): Cleanup {
+/** Ignores `durationMs`: a background tab runs timers, so the caller stops the loop on time. */
+export const loopVibration: (durationMs: number) => Cleanup = () => {
   runVibrationPattern(ALERT_PATTERN_MS);
   const intervalId = setInterval(() => runVibrationPattern(ALERT_PATTERN_MS), ALERT_INTERVAL_MS);
   return () => {
     clearInterval(intervalId);
     runVibrationPattern(0);
   };
-}
+};

@@ -15,3 +15,8 @@ export function setServerTime(serverTime: string): void {
 export function getServerNow(): number {
   return Date.now() + offsetMs;
 }
+
+/** Returns the time until the ISO 8601 `deadline` on the server's clock. */
+export function getRemainingMs(deadline: string): number {
+  return Date.parse(deadline) - getServerNow();
+}

@@ -13,6 +13,7 @@ import type { Cleanup } from '@/device/types';
 import { loopVibration } from '@/device/vibration';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { navigationRef } from '@/navigation/navigationRef';
+import { getRemainingMs } from '@/utils/serverClock';
 
 import { isHomeFocused } from './isHomeFocused';
 
@@ -32,9 +33,10 @@ export function PendingUpAlert({ up, lastUpdatedAt }: PendingUpAlertProps): Reac
   const isOnHome = useSyncExternalStore(subscribeToNavigation, isHomeFocused);
   const title = t('rep.up.title');
   const body = t('rep.up.notification', { visitType: t(`common.visitType.${up.visit_type}`) });
+  const deadline = up.accept_deadline_at;
 
-  useEffect(() => loopSound('upAlert'), []);
-  useEffect(() => loopVibration(), []);
+  useEffect(() => (deadline ? loopSound('upAlert', getRemainingMs(deadline)) : undefined), [deadline]);
+  useEffect(() => (deadline ? loopVibration(getRemainingMs(deadline)) : undefined), [deadline]);
   useEffect(() => {
     closeOpenPanels();
     Keyboard.dismiss();
@@ -46,7 +48,8 @@ export function PendingUpAlert({ up, lastUpdatedAt }: PendingUpAlertProps): Reac
     return null;
   }
   return (
-    <View role="alertdialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
+    // React Native's View ignores `aria-modal`.
+    <View role="alertdialog" aria-modal accessibilityViewIsModal aria-label={title} style={StyleSheet.absoluteFill}>
       <Screen width="form" centered>
         {isOffline && <OfflineBanner lastUpdatedAt={lastUpdatedAt} />}
         <PendingUpCard up={up} />

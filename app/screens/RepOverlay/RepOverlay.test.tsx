@@ -36,7 +36,7 @@ describe('a new up', () => {
 
     await publishBoard(fakeApi, buildPendingBoard());
 
-    expect(jest.mocked(loopSound).mock.calls).toEqual([['upAlert']]);
+    expect(jest.mocked(loopSound).mock.calls).toEqual([['upAlert', expect.any(Number)]]);
     expect(loopVibration).toHaveBeenCalledTimes(1);
     expect(stopSound).not.toHaveBeenCalled();
   });
