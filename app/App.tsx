@@ -4,7 +4,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 
 import { ThemeProvider, useTheme } from '@/config/theme';
@@ -14,6 +13,7 @@ import { useStoreSubscriptions } from '@/hooks/useStoreSubscriptions';
 import { SessionGate } from '@/navigation/SessionGate';
 import { ErrorBoundary } from '@/screens/Crash/ErrorBoundary';
 import { createAppStore } from '@/store/createAppStore';
+import { createPersistor } from '@/store/createPersistor';
 import { useAppSelector } from '@/store/hooks';
 import { selectThemePreference } from '@/store/preferencesSlice';
 
@@ -40,7 +40,7 @@ function RehydratedApp(): ReactElement {
 
 export function App(dependencies: AppDependencies): ReactElement {
   const [store] = useState(() => createAppStore(dependencies.apiUrl, dependencies.httpAdapter));
-  const [persistor] = useState(() => persistStore(store));
+  const [persistor] = useState(() => createPersistor(store));
 
   return (
     <AppDependenciesContext value={dependencies}>

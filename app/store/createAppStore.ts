@@ -7,7 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { AxiosAdapter } from 'axios';
-import { PERSIST, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
 
 import { addAuthInterceptors } from '@/api/authInterceptors';
 import type { ApiContext } from '@/api/baseApi';
@@ -49,7 +49,10 @@ export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
         thunk: { extraArgument: apiContext },
         // Immer freezes the state already. The API cache holds parsed JSON, which is slow to traverse on each action.
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE], ignoredPaths: [api.reducerPath, boardsSlice.name] },
+        serializableCheck: {
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+          ignoredPaths: [api.reducerPath, boardsSlice.name],
+        },
       })
         .prepend(listeners.middleware)
         .concat(api.middleware, unbatchBoardResponses),
