@@ -1,4 +1,4 @@
-import { OPERATOR_ROLES } from '@/navigation/routeDefinition';
+import { OPERATOR_ROLES } from '@/config/roles';
 
 import { useCurrentUser } from './useCurrentUser';
 

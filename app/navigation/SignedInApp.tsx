@@ -14,8 +14,9 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useLayout } from '@/hooks/useLayout';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 
+import { createLinking } from './linking';
 import { navigationRef } from './navigationRef';
-import { createLinking, getRoleRoutes } from './routes';
+import { getRoleRoutes } from './routes';
 import { Sidebar } from './Sidebar';
 import { TabNavigator } from './TabNavigator';
 import type { StackParams } from './types';

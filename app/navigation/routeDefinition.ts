@@ -12,7 +12,7 @@ export interface RouteDefinition {
   roles: readonly Role[];
   /** Takes `StackScreenProps` or `TabScreenProps`. */
   // eslint-disable-next-line @typescript-eslint/no-explicit-any -- React Navigation's own type for a screen component
-  component?: ComponentType<any>;
+  component: ComponentType<any>;
 }
 
 export interface TabDefinition extends RouteDefinition {
@@ -32,8 +32,3 @@ export interface FeatureRoutes<TabParams, StackParams> {
   /** Mounted above every screen, which it pushes down. When visible, it applies the top safe-area inset itself. */
   banner?: SlotDefinition;
 }
-
-export const MANAGER_ROLES: readonly Role[] = ['store_manager', 'regional', 'corporate'];
-
-/** Regional managers read the floor but do not operate it. */
-export const OPERATOR_ROLES: readonly Role[] = ['store_manager', 'corporate'];

@@ -1,5 +1,3 @@
-import type { LinkingOptions } from '@react-navigation/native';
-
 import type { Role } from '@/api/generated';
 
 import { accountRoutes } from './features/account';
@@ -13,14 +11,14 @@ import type { StackParams, TabParams } from './types';
 /** In tab order. */
 const FEATURES = [repRoutes, floorRoutes, reportsRoutes, adminRoutes, accountRoutes];
 
-type NamedRoute<Name, Definition> = Required<Definition> & { name: Name };
+type NamedRoute<Name, Definition> = Definition & { name: Name };
 
 export type TabRoute = NamedRoute<keyof TabParams, TabDefinition>;
 
 function listRoutes<Name, Definition extends RouteDefinition>(groups: Record<string, Definition>[], role: Role) {
   return groups
     .flatMap((group) => Object.entries(group))
-    .filter(([, definition]) => definition.component && definition.roles.includes(role))
+    .filter(([, definition]) => definition.roles.includes(role))
     .map(([name, definition]) => ({ ...definition, name }) as NamedRoute<Name, Definition>);
 }
 
@@ -41,20 +39,3 @@ export function getRoleRoutes(role: Role) {
 }
 
 export type RoleRoutes = ReturnType<typeof getRoleRoutes>;
-
-function getPathsByName(routes: { name: string; path: string }[]): Record<string, string> {
-  return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
-}
-
-/** A URL outside the role's routes matches nothing and opens the start screen. */
-export function createLinking({ tabs, screens }: RoleRoutes): LinkingOptions<StackParams> {
-  return {
-    prefixes: [],
-    config: {
-      path: 'app',
-      // Keeps a screen to go back to after a reload.
-      initialRouteName: tabs.length > 0 ? 'Tabs' : screens[0]?.name,
-      screens: { Tabs: { screens: getPathsByName(tabs) }, ...getPathsByName(screens) },
-    },
-  };
-}

@@ -1,7 +1,8 @@
+import { MANAGER_ROLES } from '@/config/roles';
 import { AccountScreen } from '@/screens/Account/AccountScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePassword/ChangePasswordScreen';
 
-import { MANAGER_ROLES, type FeatureRoutes } from '../routeDefinition';
+import type { FeatureRoutes } from '../routeDefinition';
 
 export type AccountTabParams = { AccountTab: undefined };
 

@@ -1,10 +1,11 @@
+import { MANAGER_ROLES, OPERATOR_ROLES } from '@/config/roles';
 import { ManageScreen } from '@/screens/Manage/ManageScreen';
 import { OutcomeQuestionsScreen } from '@/screens/OutcomeQuestions/OutcomeQuestionsScreen';
 import { RosterImportScreen } from '@/screens/RosterImport/RosterImportScreen';
 import { RulesScreen } from '@/screens/Rules/RulesScreen';
 import { UsersAndStoresScreen } from '@/screens/UsersAndStores/UsersAndStoresScreen';
 
-import { MANAGER_ROLES, OPERATOR_ROLES, type FeatureRoutes } from '../routeDefinition';
+import type { FeatureRoutes } from '../routeDefinition';
 
 export type AdminTabParams = { Manage: undefined };
 

@@ -1,4 +1,5 @@
 import { ManagerAlert } from '@/components/ManagerAlert/ManagerAlert';
+import { MANAGER_ROLES, OPERATOR_ROLES } from '@/config/roles';
 import { ActivityScreen } from '@/screens/Activity/ActivityScreen';
 import { DashboardScreen } from '@/screens/Dashboard/DashboardScreen';
 import { FloorDisplayScreen } from '@/screens/FloorDisplay/FloorDisplayScreen';
@@ -8,7 +9,7 @@ import { RepDetailScreen } from '@/screens/RepDetail/RepDetailScreen';
 import { UpDetailScreen } from '@/screens/UpDetail/UpDetailScreen';
 import { VisitsScreen } from '@/screens/Visits/VisitsScreen';
 
-import { MANAGER_ROLES, OPERATOR_ROLES, type FeatureRoutes } from '../routeDefinition';
+import type { FeatureRoutes } from '../routeDefinition';
 
 export type FloorTabParams = {
   Dashboard: undefined;

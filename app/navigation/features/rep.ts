@@ -1,9 +1,10 @@
+import { OPERATOR_ROLES } from '@/config/roles';
 import { InVisitScreen } from '@/screens/InVisit/InVisitScreen';
 import { OutcomeFormScreen } from '@/screens/OutcomeForm/OutcomeFormScreen';
 import { RepHomeScreen } from '@/screens/RepHome/RepHomeScreen';
 import { RepOverlay } from '@/screens/RepOverlay/RepOverlay';
 
-import { OPERATOR_ROLES, type FeatureRoutes } from '../routeDefinition';
+import type { FeatureRoutes } from '../routeDefinition';
 
 export type RepTabParams = { Home: undefined };
 

@@ -1,7 +1,8 @@
+import { MANAGER_ROLES } from '@/config/roles';
 import { ReportsScreen } from '@/screens/Reports/ReportsScreen';
 import { ReportSettingsScreen } from '@/screens/ReportSettings/ReportSettingsScreen';
 
-import { MANAGER_ROLES, type FeatureRoutes } from '../routeDefinition';
+import type { FeatureRoutes } from '../routeDefinition';
 
 interface ReportScopeParams {
   scope?: 'store' | 'region' | 'org';
