@@ -1,20 +1,27 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from './renderApp';
-
-const POLL_INTERVAL_MS = 5_000;
-const SETTLE_TIME_MS = 100;
+import { advanceTime, settleRequests } from './renderApp';
 
 /** Presses the last match, which is the one in the topmost panel, and lets the resulting requests finish. */
-export async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button'): Promise<void> {
-  const control = screen.getAllByRole(role, { name }).at(-1);
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
   if (control) {
     fireEvent.press(control);
   }
-  await advanceTime(SETTLE_TIME_MS);
+  await settleRequests();
 }
 
-export async function waitForPoll(): Promise<void> {
-  await advanceTime(POLL_INTERVAL_MS);
-  await advanceTime(SETTLE_TIME_MS);
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export async function setSwitch(name: string, value: boolean): Promise<void> {
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
+  await advanceTime(0);
+}
+
+export async function submitResult(result: string): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', { name: result }));
+  await pressControl('Submit');
 }

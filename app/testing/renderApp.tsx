@@ -39,6 +39,12 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Two steps, because the effects of the first responses may send requests of their own. */
+export async function settleRequests(): Promise<void> {
+  await advanceTime(SETTLE_TIME_MS);
+  await advanceTime(SETTLE_TIME_MS);
+}
+
 export async function navigateTo(...[name, params]: Route): Promise<void> {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params, pop: true } }));

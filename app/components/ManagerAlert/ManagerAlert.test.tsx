@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { playSound } from '@/device/sound';
 import { buildUp } from '@/testing/boardFactories';
 import { buildManager, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl, waitForPoll } from '@/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, renderApp } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 
 jest.mock('@/device/sound');
 

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { BoardRead } from '@/api/generated';
 import { buildBoard, buildBoardRep, buildUp, getTimestamp } from '@/testing/boardFactories';
 import { buildManager, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl, waitForPoll } from '@/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 import { buildStore } from '@/testing/sessionFactories';
 
 const WAITING_APPOINTMENT = buildUp({ visit_type: 'appointment', reserved_rep_id: 'Luis Ortega' });

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildManager, buildQueue, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl, waitForPoll } from '@/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 
 async function renderQueueEditor() {
   const app = await renderApp({ user: buildManager(), responses: { getBoard: buildStaffedBoard(), reorderQueue: [] } });

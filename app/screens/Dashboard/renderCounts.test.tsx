@@ -5,8 +5,8 @@ import { AppText } from '@/components/AppText/AppText';
 import { RepRow } from '@/components/RepRow/RepRow';
 import { buildBoard, getTimestamp } from '@/testing/boardFactories';
 import { buildManager, buildQueue } from '@/testing/floorFactories';
-import { waitForPoll } from '@/testing/interactions';
 import { advanceTime, renderApp } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 
 jest.mock('@/components/AppText/AppText', () => ({
   AppText: jest.fn(jest.requireActual('@/components/AppText/AppText').AppText),

@@ -4,8 +4,9 @@ import { keepScreenAwake } from '@/device/keepAwake';
 import { playSound } from '@/device/sound';
 import { buildBoardRep, getTimestamp } from '@/testing/boardFactories';
 import { buildQueue, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl, waitForPoll } from '@/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, renderApp } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 import { buildUser } from '@/testing/sessionFactories';
 
 jest.mock('@/device/sound');

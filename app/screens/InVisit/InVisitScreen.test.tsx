@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { goOffline, goOnline, pressButton, publishBoard } from '@/testing/repActions';
 import {
   buildAcceptedUp,
   buildAwaitingBoard,
@@ -10,6 +10,7 @@ import {
   buildInVisitBoard,
   buildRepBoard,
 } from '@/testing/repFactories';
+import { goOffline, goOnline, publishBoard } from '@/testing/serverActions';
 
 function renderVisit(responses: FakeResponses = {}) {
   return renderApp({ responses: { getBoard: buildInVisitBoard(), updateUp: buildAcceptedUp(), ...responses } });
@@ -81,7 +82,7 @@ describe('the label and the note', () => {
     const { fakeApi } = await renderVisit({ finishUp: buildFinishedUp() });
     typeNote('Needs towing');
 
-    await pressButton('Finish with customer');
+    await pressControl('Finish with customer');
     await advanceTime(1_000);
 
     expect(fakeApi.getRequests('updateUp')[0]?.body).toEqual({ rep_note: 'Needs towing' });
@@ -101,7 +102,7 @@ describe('the end of the visit', () => {
   test('Finish opens the outcome form from its own response', async () => {
     await renderVisit({ finishUp: buildFinishedUp() });
 
-    await pressButton('Finish with customer');
+    await pressControl('Finish with customer');
 
     expect(screen.getByRole('radio', { name: 'Sold' })).toBeOnTheScreen();
   });
@@ -109,7 +110,7 @@ describe('the end of the visit', () => {
   test('a Finish that times out can be pressed again', async () => {
     await renderVisit({ finishUp: TIMEOUT });
 
-    await pressButton('Finish with customer');
+    await pressControl('Finish with customer');
 
     expect(screen.getByText('The server took too long to answer. Try again.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Finish with customer' })).toBeEnabled();

@@ -4,8 +4,9 @@ import type { FakeApi, FakeResponses } from '../../../dev/fakeApi';
 import type { UpCreate } from '@/api/generated';
 import { buildBoardRep, buildUp, getTimestamp } from '@/testing/boardFactories';
 import { buildManager, buildPage, buildStaffedBoard, buildUpDetail } from '@/testing/floorFactories';
-import { pressControl, waitForPoll } from '@/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, createRefusal, navigateTo, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 
 const OFFERED_UP = buildUp({ state: 'pending', assigned_rep_id: 'Maya Chen', accept_deadline_at: getTimestamp(60) });
 

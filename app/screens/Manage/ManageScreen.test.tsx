@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { ADMIN, buildRules, buildStoreQuestion, STORE_MANAGER, TIMEZONES } from '@/testing/adminFactories';
+import { fillField, pressControl } from '@/testing/interactions';
 import { createRefusal, renderApp } from '@/testing/renderApp';
 import { buildStore } from '@/testing/sessionFactories';
-import { fillField, pressControl } from '@/testing/userActions';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

@@ -3,9 +3,10 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import type { FakeResponses } from '../../../dev/fakeApi';
 import type { UpRead } from '@/api/generated';
 import { buildQuestion } from '@/testing/boardFactories';
+import { pressControl, submitResult } from '@/testing/interactions';
 import { createRefusal, renderApp } from '@/testing/renderApp';
-import { goOffline, pressButton, publishBoard, submitResult } from '@/testing/repActions';
 import { buildAwaitingBoard, buildFinishedUp, buildRepBoard } from '@/testing/repFactories';
+import { goOffline, publishBoard } from '@/testing/serverActions';
 import { buildUser } from '@/testing/sessionFactories';
 
 const question_snapshot = [
@@ -62,7 +63,7 @@ test('a sale is confirmed as one', async () => {
 test('a missing required answer stops the submission', async () => {
   const { fakeApi } = await renderForm();
 
-  await pressButton('Submit');
+  await pressControl('Submit');
 
   expect(screen.getByText('Answer this to submit.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('submitOutcome')).toHaveLength(0);
@@ -98,7 +99,7 @@ test('a half-filled form survives a restart', async () => {
 test('Skip for now defers the outcome and lists it on Home', async () => {
   const { fakeApi } = await renderForm({ deferOutcome: buildFinishedUp() });
 
-  await pressButton('Skip for now');
+  await pressControl('Skip for now');
 
   expect(fakeApi.getRequests('deferOutcome')).toHaveLength(1);
   expect(screen.getByText('Pending outcomes')).toBeOnTheScreen();

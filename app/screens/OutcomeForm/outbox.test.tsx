@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeApi, RecordedRequest } from '../../../dev/fakeApi';
+import { pressControl, submitResult } from '@/testing/interactions';
 import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { goOffline, goOnline, pressButton, submitResult } from '@/testing/repActions';
 import { buildFinishedUp, buildRepBoard } from '@/testing/repFactories';
+import { goOffline, goOnline } from '@/testing/serverActions';
 import { signInAs, signOutRep } from '@/testing/sessionActions';
 import { buildSession, buildUser } from '@/testing/sessionFactories';
 
@@ -26,7 +27,7 @@ async function queueOfflineOutcomes(...customerLabels: string[]) {
   const app = await renderPendingOutcomes();
   await goOffline(app.fakeApi);
   for (const label of customerLabels) {
-    await pressButton(new RegExp(label));
+    await pressControl(new RegExp(label));
     await submitResult('Sold');
   }
   return app;
@@ -53,7 +54,7 @@ test('outcomes are sent once each, in the order of submission', async () => {
 test('an outcome whose response is lost is resent', async () => {
   const { fakeApi } = await renderPendingOutcomes();
   fakeApi.respond({ submitOutcome: TIMEOUT });
-  await pressButton(/Okafor/);
+  await pressControl(/Okafor/);
   await submitResult('Sold');
   fakeApi.respond({ submitOutcome: confirmOutcome });
   fakeApi.requests.length = 0;
@@ -108,7 +109,7 @@ describe('a refused outcome', () => {
     await goOnline(fakeApi);
     fakeApi.respond({ submitOutcome: confirmOutcome });
 
-    await pressButton(/Okafor/);
+    await pressControl(/Okafor/);
     await submitResult('Lost');
 
     expect(fakeApi.getRequests('submitOutcome')[1]?.body).toEqual({
@@ -122,8 +123,8 @@ describe('a refused outcome', () => {
     fakeApi.respond({ submitOutcome: CANCELLED, getBoard: buildRepBoard() });
     await goOnline(fakeApi);
 
-    await pressButton(/Okafor/);
-    await pressButton('Discard these answers');
+    await pressControl(/Okafor/);
+    await pressControl('Discard these answers');
 
     expect(screen.queryByText('Pending outcomes')).toBeNull();
   });

@@ -4,8 +4,9 @@ import type { FakeResponses } from '../../../dev/fakeApi';
 import type { BoardRepRead } from '@/api/generated';
 import { buildBoard, buildBoardRep, buildQuestion } from '@/testing/boardFactories';
 import { buildManager, buildPage, buildRepResults, buildResultCounts, buildUpDetail } from '@/testing/floorFactories';
-import { pressControl, waitForPoll } from '@/testing/interactions';
+import { pressControl } from '@/testing/interactions';
 import { createRefusal, renderApp } from '@/testing/renderApp';
+import { waitForPoll } from '@/testing/serverActions';
 
 const RESULTS = buildRepResults({
   day: buildResultCounts({ sold_count: 1, outcome_count: 4, closing_percentage: 25, pending_outcome_count: 2 }),

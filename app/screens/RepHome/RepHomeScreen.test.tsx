@@ -7,8 +7,8 @@ import {
 } from '@/device/notifications';
 import { unlockAudio } from '@/device/sound';
 import { buildBoard, buildBoardRep, buildUp } from '@/testing/boardFactories';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { goOffline, pressButton, publishBoard } from '@/testing/repActions';
 import {
   buildAcceptedUp,
   buildFinishedUp,
@@ -18,6 +18,7 @@ import {
   buildRepBoard,
   OUT_OF_QUEUE,
 } from '@/testing/repFactories';
+import { goOffline, publishBoard } from '@/testing/serverActions';
 import { buildStore } from '@/testing/sessionFactories';
 
 jest.mock('@/device/notifications');
@@ -66,7 +67,7 @@ describe('status', () => {
     const rep = { is_blocked: true, is_eligible: false, pending_outcome_count: 1 };
     await renderApp({ responses: { getBoard: buildRepBoard(rep, { pending_outcomes: [buildFinishedUp()] }) } });
 
-    await pressButton('Log outcome');
+    await pressControl('Log outcome');
 
     expect(screen.getByRole('heading', { name: 'How did it go?' })).toBeOnTheScreen();
   });
@@ -75,7 +76,7 @@ describe('status', () => {
     const rep = { state: 'with_customer', queue_position: 2, is_eligible: false, is_turn_held: true } as const;
     await renderApp({ responses: { getBoard: buildRepBoard(rep, { ups: [buildAcceptedUp()] }) } });
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Your turn is held at #2.')).toBeOnTheScreen();
   });
@@ -103,7 +104,7 @@ describe('status', () => {
     const { fakeApi } = await renderApp({ responses: { getBoard: TIMEOUT } });
     fakeApi.respond({ getBoard: buildRepBoard() });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByText("You're next")).toBeOnTheScreen();
   });
@@ -114,7 +115,7 @@ describe('shift actions', () => {
     const { fakeApi } = await renderApp({ responses: { getBoard: buildOffBoard(), checkIn: REP_STATUS } });
     fakeApi.respond({ getBoard: buildRepBoard() });
 
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(fakeApi.getRequests('checkIn')[0]?.body).toEqual({ store_id: 'store-1' });
     expect(screen.getByText("You're next")).toBeOnTheScreen();
@@ -123,7 +124,7 @@ describe('shift actions', () => {
   test('checking in unlocks audio', async () => {
     await renderApp({ responses: { getBoard: buildOffBoard(), checkIn: REP_STATUS } });
 
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(unlockAudio).toHaveBeenCalled();
   });
@@ -132,7 +133,7 @@ describe('shift actions', () => {
     const checkIn = createRefusal(409, 'checked_in_elsewhere', 'Already checked in at another store.');
     await renderApp({ responses: { getBoard: buildOffBoard(), checkIn } });
 
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(screen.getByText('Already checked in at another store.')).toBeOnTheScreen();
   });
@@ -140,7 +141,7 @@ describe('shift actions', () => {
   test('the last rep in the queue takes a break in one tap', async () => {
     const { fakeApi } = await renderApp({ responses: { getBoard: buildOnDeckBoard(), takeBreak: REP_STATUS } });
 
-    await pressButton('Take break');
+    await pressControl('Take break');
 
     expect(fakeApi.getRequests('takeBreak')).toHaveLength(1);
   });
@@ -149,7 +150,7 @@ describe('shift actions', () => {
     const reps = [buildBoardRep(), buildBoardRep({ user_id: 'user-2', queue_position: 2 })];
     const { fakeApi } = await renderApp({ responses: { getBoard: buildBoard({ reps }) } });
 
-    await pressButton('Check out');
+    await pressControl('Check out');
 
     expect(screen.getByText('Give up #1?')).toBeOnTheScreen();
     expect(fakeApi.getRequests('checkOut')).toHaveLength(0);
@@ -167,7 +168,7 @@ describe('the pending up', () => {
   test('Accept opens In-Visit from its own response', async () => {
     await renderApp({ responses: { getBoard: buildPendingBoard(), acceptUp: buildAcceptedUp() } });
 
-    await pressButton('Accept');
+    await pressControl('Accept');
 
     expect(screen.getByRole('button', { name: 'Finish with customer' })).toBeOnTheScreen();
   });
@@ -177,7 +178,7 @@ describe('the pending up', () => {
     const { fakeApi } = await renderApp({ responses: { getBoard: buildPendingBoard(), acceptUp } });
     fakeApi.respond({ getBoard: buildOnDeckBoard({ version: 3 }) });
 
-    await pressButton('Accept');
+    await pressControl('Accept');
 
     expect(screen.getByText('This customer has gone to another rep.')).toBeOnTheScreen();
   });
@@ -207,10 +208,10 @@ describe('stores', () => {
         checkIn: REP_STATUS,
       },
     });
-    await pressButton('Store: Northgate Motors');
+    await pressControl('Store: Northgate Motors');
     await userEvent.press(screen.getByText('Lakeside RV'));
 
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(fakeApi.getRequests('checkIn')[0]?.body).toEqual({ store_id: 'store-2' });
   });
@@ -252,10 +253,10 @@ describe('offline', () => {
 describe('notification permission', () => {
   test('only the first check-in asks for it', async () => {
     const { fakeApi } = await renderApp({ responses: { getBoard: buildOffBoard(), checkIn: REP_STATUS } });
-    await pressButton('Check in');
+    await pressControl('Check in');
     await publishBoard(fakeApi, buildOffBoard());
 
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     expect(requestNotificationPermission).toHaveBeenCalledTimes(1);
   });
@@ -272,7 +273,7 @@ describe('notification permission', () => {
     jest.mocked(getNotificationPermission).mockResolvedValue('requestable');
     jest.mocked(requestNotificationPermission).mockResolvedValue('blocked');
     const { restartApp } = await renderApp({ responses: { getBoard: buildOffBoard(), checkIn: REP_STATUS } });
-    await pressButton('Check in');
+    await pressControl('Check in');
 
     await restartApp();
 
@@ -284,7 +285,7 @@ describe('notification permission', () => {
     jest.mocked(requestNotificationPermission).mockResolvedValue('blocked');
     await renderApp({ responses: { getBoard: buildRepBoard() } });
 
-    await pressButton('Turn on');
+    await pressControl('Turn on');
 
     expect(openNotificationSettings).toHaveBeenCalled();
   });

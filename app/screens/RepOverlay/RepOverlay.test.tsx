@@ -5,8 +5,8 @@ import { loopSound, playSound } from '@/device/sound';
 import { loopVibration } from '@/device/vibration';
 import { buildQueueEvent, getTimestamp } from '@/testing/boardFactories';
 import { FakeWebSocket } from '@/testing/fakeWebSocket';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, createRefusal, FakeReply, navigateTo, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { goOffline, pressButton, publishBoard } from '@/testing/repActions';
 import {
   buildAcceptedUp,
   buildOnDeckBoard,
@@ -15,6 +15,7 @@ import {
   buildRepBoard,
   OUT_OF_QUEUE,
 } from '@/testing/repFactories';
+import { goOffline, publishBoard } from '@/testing/serverActions';
 
 jest.mock('@/device/keepAwake');
 jest.mock('@/device/sound');
@@ -44,7 +45,7 @@ describe('a new up', () => {
   test('it interrupts another screen and its open panel', async () => {
     const { fakeApi } = await renderApp({ responses: { getBoard: buildRepBoard() } });
     await navigateTo('Tabs', { screen: 'AccountTab' });
-    await pressButton(/On this device only/);
+    await pressControl(/On this device only/);
 
     await publishBoard(fakeApi, buildPendingBoard());
 
@@ -65,7 +66,7 @@ describe('a new up', () => {
   test('accepting stops the sound and the vibration', async () => {
     await renderApp({ responses: { getBoard: buildPendingBoard(), acceptUp: buildAcceptedUp() } });
 
-    await pressButton('Accept');
+    await pressControl('Accept');
 
     expect(stopSound).toHaveBeenCalledTimes(1);
     expect(stopVibration).toHaveBeenCalledTimes(1);
@@ -150,7 +151,7 @@ describe('notices', () => {
 
   test('a dismissed notice stays dismissed after a restart', async () => {
     const { restartApp } = await renderSkippedRep();
-    await pressButton('Dismiss');
+    await pressControl('Dismiss');
 
     await restartApp();
 

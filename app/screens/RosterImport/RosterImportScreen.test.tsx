@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { ADMIN, buildRosterPreview, buildRosterRow } from '@/testing/adminFactories';
+import { pressControl, setSwitch } from '@/testing/interactions';
 import { createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { pressControl, setSwitch } from '@/testing/userActions';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

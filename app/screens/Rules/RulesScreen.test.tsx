@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRules, STORE_MANAGER, TIMEZONES } from '@/testing/adminFactories';
+import { fillField, pressControl, setSwitch } from '@/testing/interactions';
 import { createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { fillField, pressControl, setSwitch } from '@/testing/userActions';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 
