@@ -13,23 +13,20 @@ import { radius, spacing } from '@/config/layout';
 import { createStyles } from '@/config/theme';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-import type { RoleRoutes, TabRoute } from './routes';
+import type { TabRoute } from './routes';
 
 interface SidebarProps {
-  routes: RoleRoutes;
+  tabs: TabRoute[];
   stackState: NavigationState;
 }
 
-export function Sidebar({ routes: { tabs, screens }, stackState }: SidebarProps): ReactElement {
+export function Sidebar({ tabs, stackState }: SidebarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const user = useCurrentUser();
   const tabsRoute = stackState.routes.find((route) => route.name === 'Tabs');
-  const pushedScreen = screens.find(({ name }) => name === stackState.routes[stackState.index]?.name);
-  // After a reload, the tab under a pushed screen is the first one, so the screen's URL decides where it can.
-  const parentTab = tabs.find(({ path }) => pushedScreen?.path.startsWith(`${path}/`));
-  const selectedTabName = parentTab?.name ?? (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? tabs[0]?.name;
+  const selectedTabName = (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? tabs[0]?.name;
 
   const openTab = (name: TabRoute['name']) => navigation.navigate('Tabs', { screen: name }, { pop: true });
   const openAccount = () =>

@@ -64,7 +64,7 @@ export function SignedInApp(): ReactElement {
           // The sidebar is outside the stack, so that it stays beside pushed screens.
           layout={({ children, state }) => (
             <View style={styles.row}>
-              {isWide && hasTabs && <Sidebar routes={routes} stackState={state} />}
+              {isWide && hasTabs && <Sidebar tabs={routes.tabs} stackState={state} />}
               <View role="main" style={styles.fill}>
                 {routes.banners.map((Banner, index) => (
                   <Banner key={index} />
