@@ -24,7 +24,6 @@ const SCREENS: Scene[] = [
   { name: 'activity', role: 'corporate', path: 'activity' },
   { name: 'visits', role: 'corporate', path: 'visits' },
   { name: 'reports', role: 'corporate', path: 'reports' },
-  { name: 'regions', role: 'corporate', path: 'manage/users?section=regions' },
   { name: 'display', role: 'display', path: 'display' },
 ];
 
@@ -64,7 +63,10 @@ function defineNamedScenes(scenes: Scene[], nameSuffix: string): void {
 test.describe(() => {
   test.beforeAll(({ request }) => createOrganization(request, 'Northgate Motors', 'Maya Chen'));
 
-  defineNamedScenes(SCREENS, 'empty');
+  defineNamedScenes(
+    [...SCREENS, { name: 'regions', role: 'corporate', path: 'manage/users?section=regions' }],
+    'empty',
+  );
 });
 
 test.describe(() => {

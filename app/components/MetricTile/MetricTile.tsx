@@ -26,8 +26,8 @@ interface MetricTileProps {
   detail?: string;
 }
 
-/** In a narrower window, three tiles share a line only without their icons. */
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
+/** In a narrower window, three tiles share a line only without their icons and with less padding. */
+const NARROW_WINDOW_WIDTH = 360;
 
 function ChangeFigure({ direction, amount, lowerIsBetter = false }: MetricChange): ReactElement {
   const { t } = useTranslation();
@@ -50,11 +50,12 @@ function ChangeFigure({ direction, amount, lowerIsBetter = false }: MetricChange
 }
 
 export function MetricTile({ label, value, icon, tone = 'primary', change, detail }: MetricTileProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH * fontScale;
   return (
-    <Card accessible style={styles.tile}>
+    <Card accessible style={[styles.tile, isNarrow && styles.narrowTile]}>
       <View style={styles.labelRow}>
-        {icon && width >= MIN_WINDOW_WIDTH_FOR_ICON && <Icon name={icon} size={16} color={tone} />}
+        {icon && !isNarrow && <Icon name={icon} size={16} color={tone} />}
         <AppText variant="caption" color="secondaryText" style={styles.label}>
           {label}
         </AppText>
@@ -74,6 +75,7 @@ export function MetricTile({ label, value, icon, tone = 'primary', change, detai
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: spacing.md, paddingRight: spacing.xs, gap: spacing.xs },
+  narrowTile: { paddingLeft: spacing.sm },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
   valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

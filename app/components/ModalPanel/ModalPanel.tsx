@@ -10,6 +10,7 @@ import { radius, sizes, spacing } from '@/config/layout';
 import { createStyles } from '@/config/theme';
 import { SurfaceContext } from '@/hooks/useControlBackground';
 import { useLayout } from '@/hooks/useLayout';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 
 import { DiscardPrompt } from './DiscardPrompt';
 import { PanelWindow } from './PanelWindow';
@@ -40,6 +41,8 @@ function PanelLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
+  const { isOverflowing, measurementProps } = useScrollOverflow();
+  const isFooterOverContent = !scrollable || isOverflowing;
 
   return (
     <SurfaceContext value={false}>
@@ -68,13 +71,17 @@ function PanelLayout({
               <IconButton icon="close" label={t('common.close')} color="secondaryText" onPress={onClose} />
             </View>
             {scrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                {...measurementProps}
+              >
                 {children}
               </ScrollView>
             ) : (
               <View style={[styles.content, styles.fill]}>{children}</View>
             )}
-            {!!footer && <View style={styles.footer}>{footer}</View>}
+            {!!footer && <View style={[styles.footer, isFooterOverContent && styles.footerDivider]}>{footer}</View>}
           </FadeIn>
         </View>
         {/* After the panel, so that a browser's initial focus goes into the panel. */}
@@ -138,5 +145,13 @@ const useStyles = createStyles(({ colors, isDark }) => ({
   },
   titles: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
+  },
+  footerDivider: { borderColor: colors.border },
 }));

@@ -18,14 +18,18 @@ interface PageHeaderProps {
   actions?: ReactNode;
 }
 
+/** A longer title, such as a customer's description, would fill a phone at the full size. */
+const LONG_TITLE_LENGTH = 28;
+
 export function PageHeader({ title, subtitle, statusTone, onBack, actions }: PageHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const titleVariant = onBack ? 'title' : 'pageTitle';
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} filled />}
         <View style={styles.shrink}>
-          <AppText role="heading" variant={onBack ? 'title' : 'pageTitle'}>
+          <AppText role="heading" variant={title.length > LONG_TITLE_LENGTH ? 'heading' : titleVariant}>
             {title}
           </AppText>
           {!!subtitle && (

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/config/layout';
 import { createStyles } from '@/config/theme';
 import { useLayout } from '@/hooks/useLayout';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
+import { useScrollOverflow } from '@/hooks/useScrollOverflow';
 
 interface ScreenProps {
   children: ReactNode;
@@ -35,8 +36,7 @@ export function Screen({
   const keyboardOffset = useSafeAreaFrame().y;
   const { isCompact, isWide } = useLayout();
   const refreshControl = useRefreshControl(onRefresh);
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const { isOverflowing, measurementProps } = useScrollOverflow();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
 
   const safeAreaPadding = {
@@ -51,7 +51,7 @@ export function Screen({
   const contentStyle = [columnStyle, styles.content, !isCompact && styles.spaciousContent];
   // On a tall, wide window the footer follows the form instead of sitting far below it.
   const isFooterAdjacent = isWide && !!footer && !centered;
-  const isFooterOverContent = !scrollable || contentHeight > viewportHeight + 1;
+  const isFooterOverContent = !scrollable || isOverflowing;
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
@@ -62,8 +62,7 @@ export function Screen({
             ref={scrollRef}
             refreshControl={refreshControl}
             keyboardShouldPersistTaps="handled"
-            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-            onContentSizeChange={(_, height) => setContentHeight(height)}
+            {...measurementProps}
             style={isFooterAdjacent && styles.fitContent}
             contentContainerStyle={[contentStyle, styles.scrollContent, centered && styles.centered]}
           >

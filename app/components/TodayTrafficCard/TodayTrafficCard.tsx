@@ -25,6 +25,6 @@ export function TodayTrafficCard({ storeId, businessDate, refreshKey }: TodayTra
   return query.currentData ? (
     <TrafficChart title={t('reports.chart.today')} traffic={query.currentData} plotHeight={PLOT_HEIGHT} />
   ) : (
-    <QueryFallback query={query} skeleton={<Skeleton height={CARD_HEIGHT} />} />
+    <QueryFallback inline query={query} skeleton={<Skeleton height={CARD_HEIGHT} />} />
   );
 }

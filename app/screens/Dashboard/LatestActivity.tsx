@@ -25,7 +25,7 @@ export function LatestActivity({ board }: { board: BoardRead }): ReactElement {
       title={t('activity.title')}
       action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('Activity') }}
     >
-      {!events && <QueryFallback query={query} />}
+      {!events && <QueryFallback inline query={query} />}
       {events?.length === 0 && <EmptyGroup message={t('activity.emptyToday')} />}
       {!!events?.length && (
         <Card>

@@ -36,7 +36,7 @@ export function ClosingFigures({ query }: { query: ReturnType<typeof useRepResul
           })}
         </MetricTileRow>
       ) : (
-        <QueryFallback query={query} skeleton={<Skeleton height={94} count={3} horizontal />} />
+        <QueryFallback inline query={query} skeleton={<Skeleton height={94} count={3} horizontal />} />
       )}
     </Section>
   );

@@ -47,7 +47,7 @@ export function RecentRuns({ scope, today, onOpenSettings }: RecentRunsProps): R
 
   return (
     <Section title={t('reports.runs.title')} action={{ label: t('reports.runs.settings'), onPress: onOpenSettings }}>
-      {!query.currentData && <QueryFallback query={query} skeleton={<Skeleton />} />}
+      {!query.currentData && <QueryFallback inline query={query} skeleton={<Skeleton />} />}
       {query.currentData && runs.length === 0 && <AppText color="secondaryText">{t('reports.runs.empty')}</AppText>}
       {runs.slice(0, visibleCount).map((run) => (
         <RunRow key={run.id} run={run} timeZone={scope.timezone} today={today} />
