@@ -17,7 +17,7 @@ export function Columns({ children, weights }: ColumnsProps): ReactElement {
   const items = Children.toArray(children);
   const columnCount = Math.min(layout.columnCount, items.length);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, columnCount > 2 && styles.spaciousRow]}>
       {Array.from({ length: columnCount }, (_, index) => (
         <View key={index} style={[styles.column, { flex: weights?.[index] ?? 1 }]}>
           {items.slice(index, index === columnCount - 1 ? undefined : index + 1)}
@@ -29,5 +29,6 @@ export function Columns({ children, weights }: ColumnsProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg },
+  spaciousRow: { gap: spacing.xl },
   column: { minWidth: 0, gap: spacing.md },
 });

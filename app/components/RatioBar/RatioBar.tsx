@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText/AppText';
 import type { Tone } from '@/config/colors';
@@ -16,14 +16,18 @@ interface RatioBarProps {
   tone?: Tone;
 }
 
+/** With less room than this, the figures wrap under the label. */
+const MIN_LABEL_WIDTH = 88;
+
 export function RatioBar({ label, ratio, value, detail, tone = 'primary' }: RatioBarProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const percentage = Math.min(ratio || 0, 1) * 100;
   return (
     <View accessible style={styles.container}>
       <View style={styles.textRow}>
-        <AppText style={styles.label}>{label}</AppText>
+        <AppText style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>{label}</AppText>
         {!!detail && (
           <AppText variant="caption" color="secondaryText">
             {detail}
@@ -40,8 +44,14 @@ export function RatioBar({ label, ratio, value, detail, tone = 'primary' }: Rati
 
 const useStyles = createStyles(({ colors }) => ({
   container: { gap: spacing.xs },
-  textRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
+  textRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border },
   fill: { height: '100%', borderRadius: radius.pill },
 }));
