@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBoard } from '@/testing/boardFactories';
 import { advanceTime, renderApp } from '@/testing/renderApp';
-import { publishBoard } from '@/testing/repActions';
 import { buildRepBoard, OUT_OF_QUEUE } from '@/testing/repFactories';
+import { publishBoard } from '@/testing/serverActions';
 import { buildStore, buildUser } from '@/testing/sessionFactories';
 
 test('a rep who is promoted while signed in gets the manager tabs', async () => {

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressControl, submitResult } from '@/testing/interactions';
 import { advanceTime, navigateTo, renderApp } from '@/testing/renderApp';
-import { goOffline, pressButton, submitResult } from '@/testing/repActions';
 import { buildAwaitingBoard } from '@/testing/repFactories';
+import { goOffline } from '@/testing/serverActions';
 
 const openAccount = () => navigateTo('Tabs', { screen: 'AccountTab' });
 
@@ -48,7 +49,7 @@ test('the sign-out confirmation warns of an unsent outcome', async () => {
   await submitResult('Sold');
   await openAccount();
 
-  await pressButton(/On this device only/);
+  await pressControl(/On this device only/);
 
   expect(screen.getByText(/^1 outcome hasn't been sent/)).toBeOnTheScreen();
 });
