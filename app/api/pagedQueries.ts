@@ -1,4 +1,14 @@
-import { api, type ListQueueEventsApiArg, type ListUpsApiArg, type QueueEventPage, type UpPage } from './generated';
+import {
+  api,
+  type ListQueueEventsApiArg,
+  type ListReportRunsApiArg,
+  type ListUpsApiArg,
+  type ListUsersApiArg,
+  type QueueEventPage,
+  type ReportRunPage,
+  type UpPage,
+  type UserPage,
+} from './generated';
 
 type Cursor = string | null;
 
@@ -8,7 +18,12 @@ const infiniteQueryOptions = {
 };
 
 /** The code generator does not emit infinite queries. */
-export const { useListUpPagesInfiniteQuery, useListEventPagesInfiniteQuery } = api.injectEndpoints({
+export const {
+  useListUpPagesInfiniteQuery,
+  useListEventPagesInfiniteQuery,
+  useListReportRunPagesInfiniteQuery,
+  useListUserPagesInfiniteQuery,
+} = api.injectEndpoints({
   endpoints: (build) => ({
     listUpPages: build.infiniteQuery<UpPage, Omit<ListUpsApiArg, 'cursor'>, Cursor>({
       infiniteQueryOptions,
@@ -25,6 +40,19 @@ export const { useListUpPagesInfiniteQuery, useListEventPagesInfiniteQuery } = a
         params: { ...params, rep_id: repId, cursor: pageParam },
       }),
       providesTags: ['board'],
+    }),
+    listReportRunPages: build.infiniteQuery<ReportRunPage, Omit<ListReportRunsApiArg, 'cursor'>, Cursor>({
+      infiniteQueryOptions,
+      query: ({ queryArg: { scope, scopeId }, pageParam }) => ({
+        url: '/reports/runs',
+        params: { scope, scope_id: scopeId, cursor: pageParam },
+      }),
+      providesTags: ['report_delivery'],
+    }),
+    listUserPages: build.infiniteQuery<UserPage, Omit<ListUsersApiArg, 'cursor'>, Cursor>({
+      infiniteQueryOptions,
+      query: ({ queryArg, pageParam }) => ({ url: '/users', params: { ...queryArg, cursor: pageParam } }),
+      providesTags: ['users'],
     }),
   }),
 });

@@ -39,7 +39,7 @@ export function buildRegionScopes(): ReportScopeRead[] {
   ];
 }
 
-export function buildTrafficBucket(overrides: Partial<TrafficBucket> = {}): TrafficBucket {
+function buildTrafficBucket(overrides: Partial<TrafficBucket> = {}): TrafficBucket {
   const { traffic_count, walk_in_count, be_back_count, appointment_count } = COUNTS;
   const counts = { traffic_count, walk_in_count, be_back_count, appointment_count };
   return { start_date: '2027-01-11', end_date: '2027-01-11', hour: null, ...counts, ...overrides };

@@ -2,11 +2,12 @@ import { t } from 'i18next';
 
 import type { StoreRead } from '@/api/generated';
 
+import { joinDetails } from './joinDetails';
 import { getTimezoneCity } from './timezones';
 
 /** Returns "West · Los Angeles time". */
 export function describeStore({ region_name, timezone }: StoreRead): string {
-  return [region_name, t('manage.cityTime', { city: getTimezoneCity(timezone) })].filter(Boolean).join(' · ');
+  return joinDetails(region_name, t('manage.cityTime', { city: getTimezoneCity(timezone) }));
 }
 
 export function toStoreOption(store: StoreRead) {

@@ -4,6 +4,7 @@ import type { AnswerRead, BoardRead, BoardRepRead, UpRead } from '@/api/generate
 import type { Tone } from '@/config/colors';
 
 import { formatDuration } from './formatDuration';
+import { joinDetails } from './joinDetails';
 
 const UP_STATE_TONES: Record<UpRead['state'], Tone> = {
   unassigned: 'warning',
@@ -27,10 +28,6 @@ const WAIT_CAUSES = {
 
 export function findRep(board: BoardRead | undefined, repId: string | null | undefined): BoardRepRead | undefined {
   return board?.reps.find((rep) => rep.user_id === repId);
-}
-
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** A logged outcome is labeled with the chosen result, such as "Coming back", where the up has its answers. */

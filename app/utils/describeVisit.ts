@@ -2,7 +2,8 @@ import { t } from 'i18next';
 
 import type { UpRead } from '@/api/generated';
 
-import { getTimeWithCustomer, joinDetails } from './describeUp';
+import { getTimeWithCustomer } from './describeUp';
+import { joinDetails } from './joinDetails';
 
 /** Returns, for example, "The Hendersons · Walk-in · 24 min". */
 export function describeVisit(up: UpRead): string {

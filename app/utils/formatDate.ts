@@ -51,3 +51,8 @@ export function formatCalendarDate(date: string, format: DateFormat = 'date'): s
 export function formatTimeOfDay(time: string): string {
   return formatTimestamp(`2000-01-01T${time}Z`, 'UTC');
 }
+
+/** Formats an hour from 0 to 23: "9 AM". */
+export function formatHour(hour: number): string {
+  return `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
+}

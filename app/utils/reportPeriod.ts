@@ -77,11 +77,6 @@ export function formatDateRange({ from, to }: DateRange, today?: string): string
   });
 }
 
-/** Formats an hour from 0 to 23: "9 AM". */
-export function formatHour(hour: number): string {
-  return `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
-}
-
 /** Formats a weekday from 0, which is Monday, to 6: "Mon". */
 export function formatWeekday(weekday: number): string {
   return formatCalendarDate(addCalendarDays(ANY_MONDAY, weekday), 'weekday');

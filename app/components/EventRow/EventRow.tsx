@@ -8,8 +8,8 @@ import type { Tone } from '@/config/colors';
 import type { IconName } from '@/config/icons';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { describeEvent, describePositionChange } from '@/utils/describeEvent';
-import { joinDetails } from '@/utils/describeUp';
 import { formatTimestamp } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/joinDetails';
 
 const EVENT_APPEARANCE: Record<EventKind | 'sale', { icon: IconName; tone: Tone }> = {
   check_in: { icon: 'login', tone: 'success' },

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { ModalPanel } from '@/components/ModalPanel/ModalPanel';
+import { NoMatchesMessage } from '@/components/NoMatchesMessage/NoMatchesMessage';
 import { SearchField } from '@/components/SearchField/SearchField';
 import { matchesSearch } from '@/utils/matchesSearch';
 
@@ -20,7 +19,6 @@ interface FigureTablePanelProps<Row> {
 
 /** Every row of a table, virtualized and searchable. Mount it only while it is open. */
 export function FigureTablePanel<Row>({ title, source, onClose }: FigureTablePanelProps<Row>): ReactElement {
-  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const table = useFigureTable(source);
   const matchesQuery = (row: Row): boolean =>
@@ -38,13 +36,7 @@ export function FigureTablePanel<Row>({ title, source, onClose }: FigureTablePan
           windowSize={7}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          ListEmptyComponent={
-            <EmptyMessage
-              icon="magnify"
-              title={t('common.selection.noMatchesTitle')}
-              message={t('common.selection.noMatchesMessage')}
-            />
-          }
+          ListEmptyComponent={<NoMatchesMessage />}
         />
       </View>
     </ModalPanel>

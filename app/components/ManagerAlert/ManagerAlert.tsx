@@ -18,8 +18,8 @@ import { playSound } from '@/device/sound';
 import { vibrateOnce } from '@/device/vibration';
 import { useBoard } from '@/hooks/useBoard';
 import { useSelectedStore } from '@/hooks/useSelectedStore';
-import { joinDetails } from '@/utils/describeUp';
 import { formatDuration } from '@/utils/formatDuration';
+import { joinDetails } from '@/utils/joinDetails';
 
 const ALERT_REPEAT_INTERVAL_MS = 10_000;
 

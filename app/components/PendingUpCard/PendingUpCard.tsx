@@ -13,6 +13,7 @@ import { showToast } from '@/components/Toast/showToast';
 import { VISIT_TYPE_APPEARANCE } from '@/config/appearance';
 import { spacing } from '@/config/layout';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { CountdownRing } from './CountdownRing';
 
@@ -47,7 +48,7 @@ export function PendingUpCard({ up }: { up: UpRead }): ReactElement {
           <View style={styles.visitType}>
             <Icon name={icon} size={22} color="onFill" />
             <AppText variant="subheading" color="onFill" numberOfLines={2} style={styles.label}>
-              {[t(labelKey), up.customer_label].filter(Boolean).join(' · ')}
+              {joinDetails(t(labelKey), up.customer_label)}
             </AppText>
           </View>
           {!!up.note && (

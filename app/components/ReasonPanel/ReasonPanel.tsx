@@ -22,12 +22,12 @@ export function ReasonPanel(props: ReasonPanelProps): ReactElement | null {
 function VisibleReasonPanel({ commonReasons, onConfirm, children, ...panelProps }: ReasonPanelProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const reason = text.trim();
   const isValid = reason.length >= MIN_REASON_LENGTH;
 
   const submitReason = (): void => {
-    setWasSubmitted(true);
+    setHasSubmitted(true);
     if (isValid && !panelProps.loading && !panelProps.disabled) {
       onConfirm(reason);
     }
@@ -52,7 +52,7 @@ function VisibleReasonPanel({ commonReasons, onConfirm, children, ...panelProps 
         value={text}
         onChangeText={setText}
         maxLength={MAX_REASON_LENGTH}
-        error={wasSubmitted && !isValid ? t('common.reason.tooShort', { count: MIN_REASON_LENGTH }) : undefined}
+        error={hasSubmitted && !isValid ? t('common.reason.tooShort', { count: MIN_REASON_LENGTH }) : undefined}
         enterKeyHint="done"
         onSubmitEditing={submitReason}
       />

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { ModalPanel, type ModalPanelProps } from '@/components/ModalPanel/ModalPanel';
+import { NoMatchesMessage } from '@/components/NoMatchesMessage/NoMatchesMessage';
 import { SearchField } from '@/components/SearchField/SearchField';
 import { spacing } from '@/config/layout';
 import { matchesSearch } from '@/utils/matchesSearch';
@@ -75,13 +76,7 @@ export function OptionListPanel<Value extends string>({
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <EmptyMessage
-            icon="magnify"
-            title={t('common.selection.noMatchesTitle')}
-            message={t('common.selection.noMatchesMessage')}
-          />
-        }
+        ListEmptyComponent={<NoMatchesMessage />}
       />
     </ModalPanel>
   );

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 
 import { OptionListPanel, type OptionPanelProps } from './OptionListPanel';
 
-export type { SelectionOption } from './OptionRow';
-
 export interface SelectionPanelProps<Value extends string> extends OptionPanelProps<Value> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;

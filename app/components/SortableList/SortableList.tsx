@@ -30,8 +30,6 @@ interface SortableListProps<Item> {
   renderItem: (info: SortableItemInfo<Item>) => ReactElement;
   /** Must pass `reorderedItems` back as `items` at once. Restoring the previous `items` undoes the move. */
   onReorder: (reorderedItems: Item[], move: ItemMove<Item>) => void;
-  onDragStart?: () => void;
-  onDragEnd?: () => void;
   disabled?: boolean;
   /** The enclosing scroll view, which then scrolls when a drag nears its edge. */
   scrollRef?: AnimatedRef<ScrollView>;
@@ -66,8 +64,6 @@ export function SortableList<Item>({
   getLabel,
   renderItem,
   onReorder,
-  onDragStart,
-  onDragEnd,
   disabled = false,
   scrollRef,
 }: SortableListProps<Item>): ReactElement {
@@ -88,15 +84,9 @@ export function SortableList<Item>({
     }
   }, []);
 
-  const handleDragStart = (): void => {
-    setDragItems(items);
-    onDragStart?.();
-  };
-
   const handleDragEnd = ({ fromIndex, toIndex }: SortableGridDragEndParams<Item>): void => {
     setDragItems(null);
     handleMove(fromIndex, toIndex);
-    onDragEnd?.();
   };
 
   const renderSortableItem: SortableGridRenderItem<Item> = ({ item, index }) => (
@@ -129,7 +119,7 @@ export function SortableList<Item>({
       inactiveItemOpacity={1}
       itemEntering={null}
       itemExiting={null}
-      onDragStart={handleDragStart}
+      onDragStart={() => setDragItems(items)}
       onDragEnd={handleDragEnd}
     />
   );

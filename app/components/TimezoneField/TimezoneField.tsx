@@ -5,6 +5,7 @@ import { getErrorMessage } from '@/api/errors';
 import { useListTimezonesQuery, type TimezoneRead } from '@/api/generated';
 import type { FieldProps } from '@/components/Field/Field';
 import { SelectField } from '@/components/SelectField/SelectField';
+import { joinDetails } from '@/utils/joinDetails';
 import { getTimezoneCity } from '@/utils/timezones';
 
 interface TimezoneFieldProps extends Partial<Pick<FieldProps, 'label' | 'hint' | 'error'>> {
@@ -20,7 +21,7 @@ function buildOptions(timezones: TimezoneRead[], selectedName: string) {
   return [...new Set([selected, ...sameCountryZones, ...timezones])].map(({ name, country, area }) => ({
     value: name,
     label: getTimezoneCity(name),
-    hint: [country, area, name].filter(Boolean).join(' · '),
+    hint: joinDetails(country, area, name),
   }));
 }
 

@@ -1,6 +1,6 @@
 import type { Traffic, TrafficBucket } from '@/api/generated';
-import { formatCalendarDate } from '@/utils/formatDate';
-import { formatDateRange, formatHour } from '@/utils/reportPeriod';
+import { formatCalendarDate, formatHour } from '@/utils/formatDate';
+import { formatDateRange } from '@/utils/reportPeriod';
 
 const DEFAULT_FIRST_HOUR = 9;
 const DEFAULT_LAST_HOUR = 19;

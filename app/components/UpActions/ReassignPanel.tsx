@@ -5,9 +5,9 @@ import { useReassignUpMutation, type BoardRead, type UpRead } from '@/api/genera
 import { Banner } from '@/components/Banner/Banner';
 import { ReasonPanel } from '@/components/ReasonPanel/ReasonPanel';
 import { SelectField } from '@/components/SelectField/SelectField';
+import { buildRepOption } from '@/components/SelectionPanel/repOptions';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWriteAction } from '@/hooks/useWriteAction';
-import { buildRepOption } from '@/utils/describeRep';
 import { describeUp } from '@/utils/describeUp';
 
 interface ReassignPanelProps {

@@ -5,8 +5,9 @@ import type { UpDetailRead } from '@/api/generated';
 import { Badge } from '@/components/Badge/Badge';
 import { ListRow } from '@/components/ListRow/ListRow';
 import { VISIT_TYPE_APPEARANCE } from '@/config/appearance';
-import { getUpStatus, joinDetails } from '@/utils/describeUp';
+import { getUpStatus } from '@/utils/describeUp';
 import { formatTimestamp, type DateFormat } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/joinDetails';
 
 interface UpRowProps {
   up: UpDetailRead;

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/PagedList/PagedList';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
 import { PickerPill } from '@/components/PickerPill/PickerPill';
 import { Screen } from '@/components/Screen/Screen';
+import { buildRepOptionsByName } from '@/components/SelectionPanel/repOptions';
 import { StaleDataBanner } from '@/components/StaleDataBanner/StaleDataBanner';
 import { StoreGate } from '@/components/StoreGate/StoreGate';
 import { useBoard } from '@/hooks/useBoard';
@@ -17,7 +18,6 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useRefetchOnBoardChange } from '@/hooks/useRefetchOnBoardChange';
 import { useStoreDate } from '@/hooks/useStoreDate';
 import type { StackScreenProps } from '@/navigation/types';
-import { buildRepOptionsByName } from '@/utils/describeRep';
 
 const ALL_REPS = 'all';
 

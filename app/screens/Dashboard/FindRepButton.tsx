@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BoardRepRead } from '@/api/generated';
 import { IconButton } from '@/components/IconButton/IconButton';
+import { buildRepOptionsByName } from '@/components/SelectionPanel/repOptions';
 import { SelectionPanel } from '@/components/SelectionPanel/SelectionPanel';
-import { buildRepOptionsByName } from '@/utils/describeRep';
 
 const MAX_REP_COUNT_WITHOUT_SEARCH = 15;
 

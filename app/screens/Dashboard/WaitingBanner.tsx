@@ -5,8 +5,9 @@ import type { BoardRead } from '@/api/generated';
 import { Banner } from '@/components/Banner/Banner';
 import { ElapsedTime } from '@/components/ElapsedTime/ElapsedTime';
 import { listWaitingUps, WaitingCustomersPanel } from '@/components/WaitingCustomersPanel/WaitingCustomersPanel';
-import { describeWaitingUp, joinDetails } from '@/utils/describeUp';
+import { describeWaitingUp } from '@/utils/describeUp';
 import { formatDuration } from '@/utils/formatDuration';
+import { joinDetails } from '@/utils/joinDetails';
 
 export function WaitingBanner({ board }: { board: BoardRead }): ReactElement {
   const { t } = useTranslation();

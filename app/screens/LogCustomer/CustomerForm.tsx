@@ -7,12 +7,12 @@ import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { Screen } from '@/components/Screen/Screen';
 import { SelectField } from '@/components/SelectField/SelectField';
+import { buildRepOptionsByName } from '@/components/SelectionPanel/repOptions';
 import { TextField } from '@/components/TextField/TextField';
 import { VISIT_TYPES } from '@/config/appearance';
 import { spacing } from '@/config/layout';
 import { unlockAudio } from '@/device/sound';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { buildRepOptionsByName } from '@/utils/describeRep';
 import { findRep } from '@/utils/describeUp';
 
 import { EarlierVisitField } from './EarlierVisitField';

@@ -12,8 +12,8 @@ import { SearchField } from '@/components/SearchField/SearchField';
 import { UpRow } from '@/components/UpRow/UpRow';
 import { useSearchText } from '@/hooks/useSearchText';
 import { useStoreDate } from '@/hooks/useStoreDate';
-import { joinDetails } from '@/utils/describeUp';
 import { formatCalendarDate } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/joinDetails';
 
 interface EarlierVisitFieldProps {
   store: StoreRead;

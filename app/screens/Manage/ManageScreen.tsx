@@ -15,6 +15,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useSelectedStore } from '@/hooks/useSelectedStore';
 import type { TabScreenProps } from '@/navigation/types';
 import { formatDuration } from '@/utils/formatDuration';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { CopySettingsPanel } from './CopySettingsPanel';
 import { CurrentStoreCard } from './CurrentStoreCard';
@@ -42,7 +43,10 @@ export function ManageScreen({ navigation }: TabScreenProps<'Manage'>): ReactEle
 
   return (
     <Screen width="form" onRefresh={refetch}>
-      <PageHeader title={t('navigation.manage')} subtitle={`${user.display_name} · ${t(`common.role.${user.role}`)}`} />
+      <PageHeader
+        title={t('navigation.manage')}
+        subtitle={joinDetails(user.display_name, t(`common.role.${user.role}`))}
+      />
       {isOffline && <OfflineBanner />}
       {store ? <CurrentStoreCard store={store} /> : <StoreFallback />}
       {store && (

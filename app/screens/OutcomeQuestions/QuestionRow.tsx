@@ -5,6 +5,7 @@ import type { QuestionRead, QuestionType } from '@/api/generated';
 import { Badge } from '@/components/Badge/Badge';
 import { ListRow, type ListRowProps } from '@/components/ListRow/ListRow';
 import type { IconName } from '@/config/icons';
+import { joinDetails } from '@/utils/joinDetails';
 
 const TYPE_ICONS: Record<QuestionType, IconName> = {
   yes_no: 'toggle-switch-outline',
@@ -23,7 +24,7 @@ export function QuestionRow({ question, ...rowProps }: QuestionRowProps): ReactE
     <ListRow
       {...rowProps}
       title={question.label}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       icon={TYPE_ICONS[question.type]}
       tone={question.active ? 'primary' : 'neutral'}
       appearance={question.active ? 'card' : 'dimmed'}

@@ -14,6 +14,7 @@ import { REP_STATE_APPEARANCE } from '@/config/appearance';
 import { spacing } from '@/config/layout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { formatDuration } from '@/utils/formatDuration';
+import { joinDetails } from '@/utils/joinDetails';
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -71,7 +72,7 @@ export function QueueSection({ board }: { board: BoardRead }): ReactElement {
   ];
 
   return (
-    <Section title={t('rep.queue.title')} detail={detail.filter(Boolean).join(' · ')}>
+    <Section title={t('rep.queue.title')} detail={joinDetails(...detail)}>
       {queue.length === 0 && (
         <Card>
           <EmptyMessage icon="account-group" title={t('rep.queue.emptyTitle')} message={t('rep.queue.emptyMessage')} />

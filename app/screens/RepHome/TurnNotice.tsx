@@ -10,6 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { noticeDismissed, selectNoticeEvent } from '@/store/noticeSlice';
 import { describeEvent, describePositionChange } from '@/utils/describeEvent';
 import { formatTimestamp } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/joinDetails';
 
 /** An event explains the rep's position until their next customer or shift. */
 function isEventCurrent(event: QueueEventRead, board: BoardRead, rep: BoardRepRead): boolean {
@@ -37,7 +38,7 @@ export function TurnNotice({ board, rep }: { board: BoardRead; rep: BoardRepRead
         icon={event.kind === 'skip' ? 'skip-next' : 'swap-vertical'}
         tone="warning"
         title={describeEvent(event, rep.user_id)}
-        subtitle={details.join(' · ')}
+        subtitle={joinDetails(...details)}
         onPress={() => navigation.navigate('Activity')}
         control={
           <IconButton

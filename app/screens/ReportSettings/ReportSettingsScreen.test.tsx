@@ -1,11 +1,11 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeApi, FakeResponses } from '../../../dev/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
 import { buildRegionScopes, buildReportSettings } from '@/testing/reportFactories';
 import { buildUser } from '@/testing/sessionFactories';
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const enterAddress = (text: string) => userEvent.paste(screen.getByLabelText('E-mail address'), text);
 const getSavedSettings = (fakeApi: FakeApi) => fakeApi.getRequests('updateReportSettings')[0]?.body;
 
@@ -30,7 +30,7 @@ test('switched-off periods and sections are saved', async () => {
 
   fireEvent(screen.getByLabelText('Daily report'), 'valueChange', false);
   fireEvent(screen.getByLabelText('Fairness'), 'valueChange', false);
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(getSavedSettings(fakeApi)).toEqual({
     report_recipients: ['owner@summit.example'],
@@ -44,9 +44,9 @@ test('a pasted list adds each address', async () => {
   const { fakeApi } = await renderSettings();
 
   await enterAddress('ana@summit.example; ben@summit.example');
-  await pressButton('Add recipient');
-  await pressButton('Remove owner@summit.example');
-  await pressButton('Save');
+  await pressControl('Add recipient');
+  await pressControl('Remove owner@summit.example');
+  await pressControl('Save');
 
   expect(getSavedSettings(fakeApi)).toMatchObject({ report_recipients: ['ana@summit.example', 'ben@summit.example'] });
 });
@@ -55,7 +55,7 @@ test('an address that is typed but not added is saved too', async () => {
   const { fakeApi } = await renderSettings();
 
   await enterAddress('ana@summit.example');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(getSavedSettings(fakeApi)).toMatchObject({
     report_recipients: ['owner@summit.example', 'ana@summit.example'],
@@ -66,7 +66,7 @@ test('an incomplete address is refused at the field', async () => {
   await renderSettings();
 
   await enterAddress('ana@summit');
-  await pressButton('Add recipient');
+  await pressControl('Add recipient');
 
   expect(screen.getByText('Enter an address such as name@example.com.')).toBeOnTheScreen();
 });
@@ -77,7 +77,7 @@ test('an address that the server refuses is marked', async () => {
   });
 
   await enterAddress('ana..diaz@summit.example');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter an address such as name@example.com.')).toBeOnTheScreen();
 });
@@ -86,7 +86,7 @@ test('a save that times out keeps the input', async () => {
   await renderSettings({ updateReportSettings: TIMEOUT });
 
   await enterAddress('ana@summit.example');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(screen.getByText('ana@summit.example')).toBeOnTheScreen();
@@ -97,7 +97,7 @@ test('changing the scope with unsaved input asks first', async () => {
   await renderSettings();
   await enterAddress('ana@summit.example');
 
-  await pressButton('Report on: Northgate Motors');
+  await pressControl('Report on: Northgate Motors');
   await userEvent.press(screen.getByRole('radio', { name: /Valley Auto/ }));
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

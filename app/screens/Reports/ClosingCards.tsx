@@ -11,8 +11,9 @@ import { SectionHeader } from '@/components/SectionHeader/SectionHeader';
 import { VISIT_TYPE_APPEARANCE } from '@/config/appearance';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatPercentage } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/joinDetails';
 
-import { createClosingColumns, formatPendingCount, formatSoldShare, joinDetails } from './figures';
+import { createClosingColumns, formatPendingCount, formatSoldShare } from './figures';
 import { MAX_STORE_ROW_COUNT } from './StoresCard';
 
 const MIN_FULL_SCALE_PERCENTAGE = 50;

@@ -1,19 +1,19 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ReportRunRead } from '@/api/generated';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, createRefusal } from '@/testing/renderApp';
 import { renderReports } from '@/testing/renderReports';
 import { buildReportRun } from '@/testing/reportFactories';
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 const buildRunPage = (...items: ReportRunRead[]) => ({ items, next_cursor: null });
 
 test('E-mail now shows the recipients and then sends the period on screen', async () => {
   const { fakeApi } = await renderReports({ sendReport: buildReportRun() });
 
-  await pressButton('E-mail now');
+  await pressControl('E-mail now');
   await screen.findByText('jordan@summit.example');
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(fakeApi.getRequests('sendReport').map(({ body }) => body)).toEqual([
     { scope: 'store', scope_id: 'store-1', period: 'week', from: '2027-01-11', to: '2027-01-17' },
@@ -23,7 +23,7 @@ test('E-mail now shows the recipients and then sends the period on screen', asyn
 test('Send is disabled without a recipient', async () => {
   await renderReports({ listReportRecipients: [] });
 
-  await pressButton('E-mail now');
+  await pressControl('E-mail now');
 
   expect(await screen.findByText('No one to send to')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
@@ -31,10 +31,10 @@ test('Send is disabled without a recipient', async () => {
 
 test("a refused send shows the server's message", async () => {
   await renderReports({ sendReport: createRefusal(429, 'too_many_reports', 'Try again later.') });
-  await pressButton('E-mail now');
+  await pressControl('E-mail now');
   await screen.findByText('jordan@summit.example');
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(await screen.findByText('Try again later.')).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ test('a failed run shows its cause and can be retried', async () => {
     retryReportRun: buildReportRun(),
   });
 
-  await pressButton('Retry Jan 4 – Jan 10');
+  await pressControl('Retry Jan 4 – Jan 10');
 
   expect(screen.getByText('The last report e-mail failed')).toBeOnTheScreen();
   expect(screen.getByText("The mail server couldn't be reached.")).toBeOnTheScreen();

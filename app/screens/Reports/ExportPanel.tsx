@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { GetReportApiArg } from '@/api/generated';
-import { useDownloadReportMutation } from '@/api/reportEndpoints';
+import { useDownloadReportMutation } from '@/api/reportDownload';
 import { Banner } from '@/components/Banner/Banner';
 import { MenuGroup } from '@/components/MenuGroup/MenuGroup';
 import { MenuRow } from '@/components/MenuRow/MenuRow';
@@ -36,7 +36,9 @@ export function ExportPanel({ description, reportParams, onClose }: ExportPanelP
     }
   }
 
-  const progress = <ActivityIndicator aria-label={t('common.loading')} color={tones.primary.foreground} />;
+  const progress = (
+    <ActivityIndicator accessible accessibilityLabel={t('common.loading')} color={tones.primary.foreground} />
+  );
   return (
     <ModalPanel visible title={t('reports.export.title')} subtitle={description} onClose={onClose}>
       <MenuGroup>

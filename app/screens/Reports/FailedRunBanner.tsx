@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportScopeRead } from '@/api/generated';
-import { useListReportRunPagesInfiniteQuery } from '@/api/reportEndpoints';
+import { useListReportRunPagesInfiniteQuery } from '@/api/pagedQueries';
 import { Banner } from '@/components/Banner/Banner';
 
 interface FailedRunBannerProps {

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReportScopeRead } from '@/api/generated';
-import { useListReportRunPagesInfiniteQuery } from '@/api/reportEndpoints';
+import { useListReportRunPagesInfiniteQuery } from '@/api/pagedQueries';
 import { AppText } from '@/components/AppText/AppText';
 import { Button } from '@/components/Button/Button';
+import { listPagedItems } from '@/components/PagedList/PagedList';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Section } from '@/components/Section/Section';
 import { Skeleton } from '@/components/Skeleton/Skeleton';
@@ -32,7 +33,7 @@ export function RecentRuns({ scope, today, onOpenSettings }: RecentRunsProps): R
     { scope: scope.scope, scopeId: scope.scope_id },
     { pollingInterval: isPolling && isFocused ? POLLING_INTERVAL_MS : 0 },
   );
-  const runs = query.currentData?.pages.flatMap((page) => page.items) ?? [];
+  const runs = listPagedItems(query);
   const hasQueuedRun = runs.some((run) => run.status === 'queued');
   if (hasQueuedRun !== isPolling) {
     setIsPolling(hasQueuedRun);

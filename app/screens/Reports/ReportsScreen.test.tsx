@@ -1,12 +1,12 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeApi } from '../../../dev/fakeApi';
+import { pressControl } from '@/testing/interactions';
 import { advanceTime, navigateTo, TIMEOUT } from '@/testing/renderApp';
 import { renderReports } from '@/testing/renderReports';
 import { buildRegionScopes, buildReport, buildReportRep, buildStoreResults } from '@/testing/reportFactories';
 
 const getLastParams = (fakeApi: FakeApi) => fakeApi.getRequests('getReport').at(-1)?.params;
-const pressButton = (name: string | RegExp) => userEvent.press(screen.getByRole('button', { name }));
 
 const regionResponses = {
   listReportScopes: buildRegionScopes(),
@@ -47,7 +47,7 @@ describe('period', () => {
   test('the previous month is a whole calendar month', async () => {
     const { fakeApi } = await renderReports({}, { period: 'month' });
 
-    await pressButton('Previous period');
+    await pressControl('Previous period');
 
     expect(getLastParams(fakeApi)).toMatchObject({ from: '2026-12-01', to: '2026-12-31' });
     expect(screen.getByText('December 2026')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ describe('period', () => {
     const { fakeApi } = await renderReports();
 
     await userEvent.press(screen.getByRole('radio', { name: 'Custom' }));
-    await pressButton('Show report');
+    await pressControl('Show report');
 
     expect(getLastParams(fakeApi)).toMatchObject({ from: '2027-01-11', to: '2027-01-13' });
   });
@@ -66,7 +66,7 @@ describe('period', () => {
     await renderReports({}, { period: 'custom', from: '2025-01-01', to: '2027-01-01' });
 
     await userEvent.press(screen.getByRole('radio', { name: 'Custom' }));
-    await pressButton('Show report');
+    await pressControl('Show report');
 
     expect(screen.getByText('A report covers up to 366 days.')).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('figures', () => {
   test('the chart has a table as its text alternative', async () => {
     await renderReports();
 
-    await pressButton('Show traffic as a table');
+    await pressControl('Show traffic as a table');
 
     expect(screen.getByLabelText('Mon, Jan 11, Walk-ins 12, Be-backs 3, Appointments 2, Total 17')).toBeOnTheScreen();
   });
@@ -127,7 +127,7 @@ describe('figures', () => {
     );
     await renderReports({ getReport: buildReport({ reps }) });
 
-    await pressButton('See all 2,500');
+    await pressControl('See all 2,500');
     await userEvent.paste(screen.getByPlaceholderText('Search'), '2499');
 
     expect(screen.getByText('Rep 2499')).toBeOnTheScreen();
@@ -138,7 +138,7 @@ describe('store comparison', () => {
   test('a column header sorts the stores', async () => {
     await renderReports(regionResponses);
 
-    await pressButton('Sort by Traffic');
+    await pressControl('Sort by Traffic');
 
     expect(listStoreNames()).toEqual(['Valley Auto', 'Northgate Motors']);
   });
@@ -146,7 +146,7 @@ describe('store comparison', () => {
   test('a store without a closing percentage stays last in ascending order', async () => {
     await renderReports(regionResponses);
 
-    await pressButton('Sorted by Closing, highest first');
+    await pressControl('Sorted by Closing, highest first');
 
     expect(listStoreNames()).toEqual(['Northgate Motors', 'Valley Auto']);
   });
@@ -154,8 +154,8 @@ describe('store comparison', () => {
   test('a row opens its store, and Back returns to the region', async () => {
     const { fakeApi } = await renderReports(regionResponses);
 
-    await pressButton(/^Valley Auto/);
-    await pressButton('Back');
+    await pressControl(/^Valley Auto/);
+    await pressControl('Back');
 
     const scopeIds = fakeApi.getRequests('getReport').map(({ params }) => params.scope_id);
     expect(scopeIds).toEqual(['region-1', 'store-2', 'region-1']);
@@ -164,7 +164,7 @@ describe('store comparison', () => {
   test('the picker changes the scope', async () => {
     const { fakeApi } = await renderReports(regionResponses);
 
-    await pressButton('Report on: West');
+    await pressControl('Report on: West');
     await userEvent.press(screen.getByRole('radio', { name: /Valley Auto/ }));
 
     expect(getLastParams(fakeApi)).toMatchObject({ scope: 'store', scope_id: 'store-2' });
@@ -188,7 +188,7 @@ describe('states', () => {
     const { fakeApi } = await renderReports({ getReport: TIMEOUT });
     fakeApi.respond({ getReport: buildReport() });
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('6.3%')).toBeOnTheScreen();
   });

@@ -18,6 +18,7 @@ import { useIsOffline } from '@/hooks/useIsOffline';
 import { useLayout } from '@/hooks/useLayout';
 import type { TabScreenProps } from '@/navigation/types';
 import { useAppDispatch } from '@/store/hooks';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDateRange } from '@/utils/reportPeriod';
 
 import { EmailPanel } from './EmailPanel';
@@ -86,7 +87,7 @@ function ScopeReport({ scope, scopes, route, navigation }: ScopeReportProps): Re
     />
   );
   const previousDates = report && formatDateRange({ from: report.previous.from_date, to: report.previous.to_date });
-  const description = `${scope.name} · ${formatDateRange(selection.range, selection.today)}`;
+  const description = joinDetails(scope.name, formatDateRange(selection.range, selection.today));
 
   return (
     <Screen

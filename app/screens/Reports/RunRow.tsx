@@ -12,9 +12,8 @@ import { spacing } from '@/config/layout';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useWriteAction } from '@/hooks/useWriteAction';
 import { formatTimestamp } from '@/utils/formatDate';
+import { joinDetails } from '@/utils/joinDetails';
 import { formatDateRange } from '@/utils/reportPeriod';
-
-import { joinDetails } from './figures';
 
 const RUN_APPEARANCE = {
   queued: { icon: 'send', tone: 'info' },

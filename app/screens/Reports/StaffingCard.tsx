@@ -9,8 +9,9 @@ import { SectionHeader } from '@/components/SectionHeader/SectionHeader';
 import { spacing } from '@/config/layout';
 import { createStyles } from '@/config/theme';
 import { useLayout } from '@/hooks/useLayout';
+import { formatHour } from '@/utils/formatDate';
 import { formatCount } from '@/utils/formatNumber';
-import { formatHour, formatWeekday } from '@/utils/reportPeriod';
+import { formatWeekday } from '@/utils/reportPeriod';
 
 // Text keeps a contrast of 4.5 on shades up to this opacity, and white text does on the full color.
 const MAX_SHADE_OPACITY = 0.62;

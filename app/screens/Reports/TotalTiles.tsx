@@ -7,8 +7,9 @@ import { MetricTile, type MetricChange } from '@/components/MetricTile/MetricTil
 import { MetricTileRow } from '@/components/MetricTileRow/MetricTileRow';
 import { useLayout } from '@/hooks/useLayout';
 import { formatCount, formatPercentage } from '@/utils/formatNumber';
+import { joinDetails } from '@/utils/joinDetails';
 
-import { formatSeconds, formatSoldShare, joinDetails } from './figures';
+import { formatSeconds, formatSoldShare } from './figures';
 
 const PENDING_APPEARANCE = { icon: 'clipboard-alert-outline', tone: 'warning' } as const;
 

@@ -23,10 +23,6 @@ export function formatPendingCount({ pending_outcome_count }: ResultCounts): str
     : undefined;
 }
 
-export function joinDetails(...details: (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** The columns of the store and rep tables. */
 export function createClosingColumns(t: TFunction, rows: ReportCounts[]): FigureColumn<ReportCounts>[] {
   const hasLongCounts = rows.some((row) => row.outcome_count >= 1000);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RosterRowRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { joinDetails } from '@/utils/joinDetails';
 
 export const ROW_APPEARANCE = {
   new: { icon: 'account-plus', tone: 'success' },
@@ -17,8 +18,8 @@ export function PreviewRow({ row }: { row: RosterRowRead }): ReactElement {
   return (
     <ListRow
       {...ROW_APPEARANCE[row.status]}
-      title={row.error ? [t('roster.row', { number: row.row_number }), name].filter(Boolean).join(' · ') : name}
-      subtitle={row.error ?? details.filter(Boolean).join(' · ')}
+      title={row.error ? joinDetails(t('roster.row', { number: row.row_number }), name) : name}
+      subtitle={row.error ?? joinDetails(...details)}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RosterPreviewRead, RosterStoreRead } from '@/api/generated';
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/ListRow/ListRow';
+import { joinDetails } from '@/utils/joinDetails';
 
 function formatStore({ name, region_name }: RosterStoreRead): string {
   return region_name ? `${name} (${region_name})` : name;
@@ -32,7 +33,7 @@ export function StoreChanges({ preview }: { preview: RosterPreviewRead }): React
           icon={icon}
           tone="primary"
           title={t(`roster.${kind}`, { count: names.length })}
-          subtitle={[...names].sort().join(' · ')}
+          subtitle={joinDetails(...[...names].sort())}
         />
       ))}
     </Card>

@@ -129,7 +129,7 @@ export function RulesForm({ header, rules, onRefresh }: RulesFormProps): ReactEl
             label={t('navigation.reportSettings')}
             hint={t('manage.rules.recipients', {
               count: rules.report_recipients.length,
-              time: formatTimeOfDay(rules.daily_send_time.slice(0, 'HH:mm'.length)),
+              time: formatTimeOfDay(rules.daily_send_time),
             })}
             onPress={() => navigation.navigate('ReportSettings', { scope: 'store', scopeId: rules.store_id })}
           />

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button/Button';
-import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
+import { NoMatchesMessage } from '@/components/NoMatchesMessage/NoMatchesMessage';
 import { OfflineBanner } from '@/components/OfflineBanner/OfflineBanner';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { SearchField } from '@/components/SearchField/SearchField';
@@ -38,18 +37,10 @@ export function DirectoryList<Item extends { id: string }>({
   footer,
   onEndReached,
 }: DirectoryListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { isCompact, columnCount } = useLayout();
   const refreshControl = useRefreshControl(query.refetch);
   const addButton = <Button {...add} icon="plus" size={isCompact ? undefined : 'pill'} disabled={isOffline} />;
-  const noMatchesMessage = (
-    <EmptyMessage
-      icon="magnify"
-      title={t('common.selection.noMatchesTitle')}
-      message={t('common.selection.noMatchesMessage')}
-    />
-  );
 
   return (
     <>
@@ -76,7 +67,7 @@ export function DirectoryList<Item extends { id: string }>({
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             onEndReached={onEndReached}
-            ListEmptyComponent={search.value.trim() ? noMatchesMessage : emptyMessage}
+            ListEmptyComponent={search.value.trim() ? <NoMatchesMessage /> : emptyMessage}
             ListFooterComponent={footer}
             contentContainerStyle={styles.grid}
           />

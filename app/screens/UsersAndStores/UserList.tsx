@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListRegionsQuery, useListStoresQuery, type UserRead } from '@/api/generated';
-import { useListUserPagesInfiniteQuery } from '@/api/userPages';
+import { useListUserPagesInfiniteQuery } from '@/api/pagedQueries';
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { PagedListFooter } from '@/components/PagedList/PagedList';
 import { PickerPill } from '@/components/PickerPill/PickerPill';

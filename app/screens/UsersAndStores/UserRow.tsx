@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar/Avatar';
 import { Badge } from '@/components/Badge/Badge';
 import { ListRow } from '@/components/ListRow/ListRow';
 import type { Tone } from '@/config/colors';
+import { joinDetails } from '@/utils/joinDetails';
 
 const ROLE_TONES: Record<UserRead['role'], Tone> = {
   rep: 'success',
@@ -46,7 +47,7 @@ export function UserRow({ user, scopeNames, onPress }: UserRowProps): ReactEleme
         )
       }
       title={user.display_name}
-      subtitle={[t(`common.role.${user.role}`), scope].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t(`common.role.${user.role}`), scope)}
       accessory={renderBadge()}
       appearance={user.disabled ? 'dimmed' : 'card'}
       chevron

@@ -2,14 +2,14 @@ import { fileAccess } from '@/device/files';
 
 import type { ApiContext } from './baseApi';
 import { createApiError } from './errors';
-import { api, type ExportReportApiArg, type ListReportRunsApiArg, type ReportRunPage } from './generated';
+import { api, type ExportReportApiArg } from './generated';
 
 // The largest export has 200,000 rows.
 const DOWNLOAD_TIMEOUT_MS = 60_000;
 // Excel needs it to read UTF-8, and the browser removes it when it decodes the response.
 const BYTE_ORDER_MARK = '\uFEFF';
 
-export const { useDownloadReportMutation, useListReportRunPagesInfiniteQuery } = api.injectEndpoints({
+export const { useDownloadReportMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     /** Saves the file itself, which keeps its content out of the store. */
     downloadReport: build.mutation<null, ExportReportApiArg>({
@@ -26,14 +26,6 @@ export const { useDownloadReportMutation, useListReportRunPagesInfiniteQuery } =
           return { error: createApiError(error) };
         }
       },
-    }),
-    listReportRunPages: build.infiniteQuery<ReportRunPage, Omit<ListReportRunsApiArg, 'cursor'>, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.next_cursor },
-      query: ({ queryArg: { scope, scopeId }, pageParam }) => ({
-        url: '/reports/runs',
-        params: { scope, scope_id: scopeId, cursor: pageParam },
-      }),
-      providesTags: ['report_delivery'],
     }),
   }),
 });
