@@ -149,26 +149,27 @@ async def test_email_now_with_redis_unresponsive_is_sent_later(floor, context, s
     assert (run["status"], smtp_sink.list_recipients()) == ("queued", [OWNER])
 
 
-async def test_retry_by_another_manager_still_goes_to_the_requester(factory, floor, smtp_sink, queue_consumer):
-    requester = await factory.create_user(floor.organization, Role.CORPORATE, email=PARTNER)
+@pytest.fixture
+async def requester(factory, floor):
+    return await factory.create_user(floor.organization, Role.STORE_MANAGER, stores=[floor.store], email=PARTNER)
+
+
+@pytest.fixture
+async def retry_url(floor, requester, smtp_sink, queue_consumer):
+    """Of a failed run that `requester` requested."""
     await set_store_recipients(floor, OWNER)
     smtp_sink.sender_refusal = "451 Try again later"
     run = read_json(await request_store_email(floor, requester))
     await queue_consumer.drain_queue()
-
-    retried_run = read_json(await floor.manager.post(f"/reports/runs/{run['id']}/retry"))
-
-    assert retried_run["recipients"] == [PARTNER, OWNER]
+    return f"/reports/runs/{run['id']}/retry"
 
 
-async def test_retry_omits_a_requester_who_has_been_disabled(factory, floor, admin, smtp_sink, queue_consumer):
-    requester = await factory.create_user(floor.organization, Role.CORPORATE, email=PARTNER)
-    await set_store_recipients(floor, OWNER)
-    smtp_sink.sender_refusal = "451 Try again later"
-    run = read_json(await request_store_email(floor, requester))
-    await queue_consumer.drain_queue()
-    read_json(await admin.patch(f"/users/{requester.id}", {"disabled": True}))
+async def test_retry_by_another_manager_still_goes_to_the_requester(floor, retry_url):
+    assert read_json(await floor.manager.post(retry_url))["recipients"] == [PARTNER, OWNER]
 
-    retried_run = read_json(await floor.manager.post(f"/reports/runs/{run['id']}/retry"))
 
-    assert retried_run["recipients"] == [OWNER]
+@pytest.mark.parametrize("changes", [{"disabled": True}, {"role": "rep"}, {"store_ids": []}])
+async def test_retry_omits_a_requester_who_has_lost_access(floor, admin, requester, retry_url, changes):
+    read_json(await admin.patch(f"/users/{requester.id}", changes))
+
+    assert read_json(await floor.manager.post(retry_url))["recipients"] == [OWNER]

@@ -140,6 +140,18 @@ async def test_store_manager_cannot_promote_a_rep(floor):
     assert (await update_user(floor.manager, floor.reps["A"], role="store_manager")).status_code == 403
 
 
+async def test_store_manager_cannot_move_a_rep_to_another_managers_store(factory, floor):
+    other_store = await factory.create_store(floor.organization, "Southgate")
+
+    assert (await update_user(floor.manager, floor.reps["A"], store_ids=[str(other_store.id)])).status_code == 404
+
+
+async def test_admin_cannot_assign_another_organizations_region(factory, floor, admin):
+    region = await factory.create_region(await factory.create_organization())
+
+    assert (await update_user(admin, floor.manager, role="regional", region_ids=[str(region.id)])).status_code == 404
+
+
 async def test_store_manager_cannot_leave_a_rep_without_a_store(floor):
     assert (await update_user(floor.manager, floor.reps["A"], store_ids=[])).status_code == 422
 
