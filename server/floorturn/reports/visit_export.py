@@ -49,7 +49,7 @@ VISIT_COLUMNS = {
 
 def select_visits(scope: Scope, dates: DateRange) -> AnySelect:
     return (
-        select(*VISIT_COLUMNS.values(), Up.business_date, Up.arrival_hour, Up.created_at, Store.timezone)
+        select(Up.business_date, Up.arrival_hour, Up.created_at, Store.timezone, *VISIT_COLUMNS.values())
         .join_from(Up, Store, Store.id == Up.store_id)
         .outerjoin(User, (User.id == Up.assigned_rep_id) & IS_ACCEPTED_VISIT)
         .where(is_up_in_report(scope.stores, dates), IS_TRAFFIC)
@@ -71,10 +71,12 @@ def get_answer_cells(
 
 
 def build_visit_row(row: Row[*tuple[Any, ...]], questions: list[QuestionResults]) -> list[object]:
+    business_date, arrival_hour, created_at, timezone, *cells = row
+    if questions:
+        *cells, snapshot, answers = cells
+        cells += get_answer_cells(questions, snapshot, answers)
     # The stored hour, as in the charts: a time zone edit moves no visit to another hour.
-    arrival_time = f"{row.arrival_hour:02}:{to_local_time(row.created_at, row.timezone).minute:02}"
-    answer_cells = get_answer_cells(questions, row.question_snapshot, row.answers) if questions else []
-    return [row.business_date, arrival_time, *row[: len(VISIT_COLUMNS)], *answer_cells]
+    return [business_date, f"{arrival_hour:02}:{to_local_time(created_at, timezone).minute:02}", *cells]
 
 
 async def require_exportable_visit_count(session: AsyncSession, scope: Scope, dates: DateRange) -> None:
@@ -89,7 +91,7 @@ async def export_visits(session: AsyncSession, scope: Scope, dates: DateRange) -
     query = select_visits(scope, dates)
     questions = await list_question_results(session, scope.stores[0], dates) if scope.type == ScopeType.STORE else []
     if questions:
-        query = query.add_columns(Up.question_snapshot, ANSWERS.label("answers"))
+        query = query.add_columns(Up.question_snapshot, ANSWERS)
 
     chunks = [format_csv([["Date", "Time", *VISIT_COLUMNS, *map(format_question_label, questions)]])]
     result = await session.stream(query.execution_options(yield_per=BATCH_SIZE))
