@@ -6,7 +6,7 @@ const onSubmit = jest.fn();
 const onTakeBreak = jest.fn();
 
 function pressAt(label: string, pageY: number): void {
-  fireEvent.press(screen.getByLabelText(label), { nativeEvent: { pageX: 100, pageY } });
+  fireEvent.press(screen.getByLabelText(label), { timeStamp: Date.now(), nativeEvent: { pageX: 100, pageY } });
 }
 
 beforeAll(() => jest.useFakeTimers());

@@ -17,11 +17,12 @@ export function acceptPress(controlId: string, event: GestureResponderEvent | un
     return true;
   }
   const { pageX, pageY } = event.nativeEvent;
-  const pressedAt = Date.now();
+  // The time of the touch, because rendering the first tap's result can delay this call.
+  const pressedAt = event.timeStamp;
   const isSecondTap =
     lastPress &&
     lastPress.controlId !== controlId &&
-    Math.abs(pressedAt - lastPress.pressedAt) < DOUBLE_TAP_INTERVAL_MS &&
+    pressedAt - lastPress.pressedAt < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(pageX - lastPress.pageX, pageY - lastPress.pageY) < DOUBLE_TAP_RADIUS &&
     !isSingleMouseClick?.(event);
   if (!isSecondTap) {
