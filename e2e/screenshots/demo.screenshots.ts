@@ -2,6 +2,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { NIL } from 'uuid';
+
 import type { Role } from '@/api/generated';
 
 import { ROOT_DIRECTORY } from '../../scripts/environment';
@@ -21,8 +23,8 @@ const reports = { ...manager, path: 'reports' };
 const questions = { ...manager, path: 'manage/questions' };
 const rules = { ...manager, path: 'manage/rules' };
 const users = { ...admin, path: 'manage/users' };
-const OPEN_VISIT = [/With customer/];
-const LOGGED_VISIT = [/Sold|Lost|Coming back|Just looking|Not sold/];
+const OPEN_VISIT_STEPS = [/With customer/];
+const LOGGED_VISIT_STEPS = [/Sold|Lost|Coming back|Just looking|Not sold/];
 
 /** Each of these is also captured while loading, after an error and offline. */
 const DATA_SCREENS: Scene[] = [
@@ -38,6 +40,14 @@ const DATA_SCREENS: Scene[] = [
   { name: 'questions', ...questions },
   { name: 'users', ...users },
   { name: 'display', role: 'display', path: 'display' },
+];
+
+/** These are only captured while loading and after an error, so the id need not exist. */
+const ID_SCREENS: Scene[] = [
+  { name: 'rep-detail', ...manager, path: `reps/${NIL}` },
+  { name: 'visit', ...manager, path: `visits/${NIL}` },
+  { name: 'in-visit', ...rep, path: `visits/${NIL}/in-progress` },
+  { name: 'outcome', ...rep, path: `visits/${NIL}/outcome` },
 ];
 
 const OTHER_SCENES: Scene[] = [
@@ -59,11 +69,11 @@ const OTHER_SCENES: Scene[] = [
   { name: 'log-customer-appointment-panel', ...logCustomer, steps: [/Appointment/, /^Appointment with/] },
   { name: 'log-customer-invalid', ...logCustomer, steps: [/Appointment/, 'Save'] },
   { name: 'visits-pending', ...manager, path: 'visits?filter=pending' },
-  { name: 'visit-open', ...manager, path: 'visits', steps: OPEN_VISIT },
-  { name: 'visit-reassign-panel', ...manager, path: 'visits', steps: [...OPEN_VISIT, /Assign to another rep/] },
-  { name: 'visit-cancel-panel', ...manager, path: 'visits', steps: [...OPEN_VISIT, /Cancel visit/] },
-  { name: 'visit-logged', ...manager, path: 'visits', steps: LOGGED_VISIT },
-  { name: 'visit-correct-panel', ...manager, path: 'visits', steps: [...LOGGED_VISIT, /Correct outcome/] },
+  { name: 'visit-open', ...manager, path: 'visits', steps: OPEN_VISIT_STEPS },
+  { name: 'visit-reassign-panel', ...manager, path: 'visits', steps: [...OPEN_VISIT_STEPS, /Assign to another rep/] },
+  { name: 'visit-cancel-panel', ...manager, path: 'visits', steps: [...OPEN_VISIT_STEPS, /Cancel visit/] },
+  { name: 'visit-logged', ...manager, path: 'visits', steps: LOGGED_VISIT_STEPS },
+  { name: 'visit-correct-panel', ...manager, path: 'visits', steps: [...LOGGED_VISIT_STEPS, /Correct outcome/] },
   { name: 'reports-organization', ...admin, path: 'reports', steps: ['Month', 'Previous period'] },
   { name: 'reports-day', ...reports, steps: ['Day'] },
   { name: 'reports-scope-panel', ...admin, path: 'reports', steps: [/^Report on/] },
@@ -88,9 +98,15 @@ const OTHER_SCENES: Scene[] = [
   { name: 'roster-import', ...admin, path: 'manage/users/import' },
 ];
 
-const STATES = [undefined, 'loading', 'error', 'offline'] as const;
+function expandStates(scenes: Scene[], states: Scene['state'][]): Scene[] {
+  return scenes.flatMap((scene) => states.map((state) => ({ ...scene, state })));
+}
 
 defineScenes(
-  [...DATA_SCREENS.flatMap((scene) => STATES.map((state) => ({ ...scene, state }))), ...OTHER_SCENES],
+  [
+    ...expandStates(DATA_SCREENS, [undefined, 'loading', 'error', 'offline']),
+    ...expandStates(ID_SCREENS, ['loading', 'error']),
+    ...OTHER_SCENES,
+  ],
   (role) => ({ auth_subject: accounts.find((account) => account.role === role)?.auth_subject ?? '', password }),
 );
