@@ -17,7 +17,12 @@ function LoadingScreen(): ReactElement {
   const { tones } = useTheme();
   return (
     <Screen centered>
-      <ActivityIndicator aria-label={t('common.loading')} size="large" color={tones.primary.foreground} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('common.loading')}
+        size="large"
+        color={tones.primary.foreground}
+      />
     </Screen>
   );
 }

@@ -3,12 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { setFormErrors } from '@/api/formErrors';
 import { useChangePasswordMutation, type PasswordChangeRequest } from '@/api/generated';
 import { Banner } from '@/components/Banner/Banner';
 import { Button } from '@/components/Button/Button';
 import { FormTextField } from '@/components/FormTextField/FormTextField';
 import { spacing } from '@/config/layout';
+import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { sessionReceived } from '@/store/authSlice';
 import { useAppDispatch } from '@/store/hooks';
@@ -35,16 +35,10 @@ export function PasswordForm({ currentPasswordLabel, onSaved }: PasswordFormProp
   const formError = isOffline ? t('errors.unreachable') : form.formState.errors.root?.message;
   const lengthMessage = t('auth.newPasswordLength', PASSWORD_LENGTH);
 
-  const submitForm = form.handleSubmit(async ({ current_password, new_password }) => {
-    if (isLoading) return;
-    try {
-      dispatch(
-        sessionReceived(await changePassword({ passwordChangeRequest: { current_password, new_password } }).unwrap()),
-      );
-      onSaved?.();
-    } catch (error) {
-      setFormErrors(form, error);
-    }
+  const submitForm = useFormSubmit(form, async ({ current_password, new_password }) => {
+    const session = await changePassword({ passwordChangeRequest: { current_password, new_password } }).unwrap();
+    dispatch(sessionReceived(session));
+    onSaved?.();
   });
 
   return (
@@ -84,7 +78,7 @@ export function PasswordForm({ currentPasswordLabel, onSaved }: PasswordFormProp
         secureTextEntry
         autoComplete="new-password"
         enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={submitForm}
       />
       {!!formError && <Banner tone={isOffline ? 'warning' : 'danger'} title={formError} />}
       <Button

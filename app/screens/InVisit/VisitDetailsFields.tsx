@@ -6,14 +6,12 @@ import type { UpRead } from '@/api/generated';
 import { AppText } from '@/components/AppText/AppText';
 import { Icon } from '@/components/Icon/Icon';
 import { TextField } from '@/components/TextField/TextField';
+import { MAX_CUSTOMER_LABEL_LENGTH, MAX_NOTE_LENGTH } from '@/config/inputLimits';
 import { spacing } from '@/config/layout';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { detailsEdited, selectVisitDraft, type VisitDetails, type VisitDraft } from '@/store/outboxSlice';
-
-const MAX_LABEL_LENGTH = 80;
-const MAX_NOTE_LENGTH = 1000;
 
 const SAVE_STATUS_APPEARANCE = {
   saved: { icon: 'check', color: 'success' },
@@ -64,7 +62,7 @@ export function VisitDetailsFields({ up }: { up: UpRead }): ReactElement {
       <TextField
         label={t('rep.visit.customer')}
         placeholder={t('rep.visit.customerPlaceholder')}
-        maxLength={MAX_LABEL_LENGTH}
+        maxLength={MAX_CUSTOMER_LABEL_LENGTH}
         autoCapitalize="words"
         returnKeyType="done"
         {...getFieldProps('customer_label')}

@@ -10,6 +10,7 @@ import { SelectField } from '@/components/SelectField/SelectField';
 import { buildRepOptionsByName } from '@/components/SelectionPanel/repOptions';
 import { TextField } from '@/components/TextField/TextField';
 import { VISIT_TYPES } from '@/config/appearance';
+import { MAX_CUSTOMER_LABEL_LENGTH, MAX_NOTE_LENGTH } from '@/config/inputLimits';
 import { spacing } from '@/config/layout';
 import { unlockAudio } from '@/device/sound';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -18,9 +19,6 @@ import { findRep } from '@/utils/describeUp';
 import { EarlierVisitField } from './EarlierVisitField';
 import { useSaveCustomer } from './useSaveCustomer';
 import { VisitTypeButton } from './VisitTypeButton';
-
-const MAX_LABEL_LENGTH = 80;
-const MAX_NOTE_LENGTH = 1000;
 
 interface CustomerFormProps {
   store: StoreRead;
@@ -131,7 +129,7 @@ export function CustomerForm({ store, board, header, onSaved, onStartOver }: Cus
         placeholder={(visitType === 'be_back' && originalUp?.customer_label) || t('floor.log.customerPlaceholder')}
         value={customerLabel}
         onChangeText={setCustomerLabel}
-        maxLength={MAX_LABEL_LENGTH}
+        maxLength={MAX_CUSTOMER_LABEL_LENGTH}
         error={error?.fields.customer_label}
         readOnly={isLocked}
         autoComplete="off"
