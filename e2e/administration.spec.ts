@@ -111,6 +111,14 @@ test("the browser's back button asks before it discards typed text", async ({ or
   await expect(page).toHaveURL('/app/manage/users');
 });
 
+test('a /manage/ address selects Manage in the sidebar', async ({ organization, openApp }) => {
+  const { manager } = await organization.createFloor([]);
+
+  const page = await openApp(manager, { ...DESKTOP, path: 'manage/rules' });
+
+  await expect(page.getByRole('tab', { name: 'Manage' })).toHaveAttribute('aria-selected', 'true');
+});
+
 test('the sidebar asks before it leaves unsaved rules', async ({ organization, openApp }) => {
   const { manager } = await organization.createFloor([]);
   const page = await openApp(manager, { ...DESKTOP, path: 'manage/rules' });
