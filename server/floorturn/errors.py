@@ -6,6 +6,7 @@ from typing import Any
 # Keyed by pydantic's error type; the placeholders come from the error's context.
 VALIDATION_MESSAGES = {
     "missing": "This is required.",
+    "uuid_parsing": "This link or id is incomplete.",
     "string_too_short": "Use {min_length} or more characters.",
     "string_too_long": "Use {max_length} characters or fewer.",
     "string_pattern_mismatch": "This contains a character that can't be saved.",

@@ -50,8 +50,8 @@ class ReportSettingsColumns(MappedAsDataclass, kw_only=True, eq=False):
     daily_send_time: Mapped[time] = mapped_column(default=time(7))
     report_periods: Mapped[list[str]] = mapped_column(default_factory=lambda: list(SCHEDULED_PERIODS))
     excluded_report_sections: Mapped[list[str]] = mapped_column(default_factory=list)
-    # The latest send time that the scheduler has processed. After downtime it catches up from here.
-    reports_scheduled_through: Mapped[datetime | None] = mapped_column(default=None)
+    # The latest send date that the scheduler has processed. After downtime it catches up from here.
+    reports_scheduled_through: Mapped[date | None] = mapped_column(default=None)
 
 
 class ReportRun(Base, kw_only=True):

@@ -15,7 +15,7 @@ from floorturn.reports.broker import publish_runs
 from floorturn.reports.periods import ONE_DAY, get_period_range
 from floorturn.reports.scopes import Scope, list_scopes
 
-MAX_CATCH_UP = timedelta(days=31)
+MAX_CATCH_UP_DAY_COUNT = 31
 
 
 def get_send_instant(scope: Scope, send_date: date) -> datetime:
@@ -31,11 +31,8 @@ def list_due_send_dates(scope: Scope, now: datetime) -> list[date]:
     scheduled_through = scope.settings.reports_scheduled_through
     if scheduled_through is None:
         return [send_date]
-    send_dates: list[date] = []
-    while get_send_instant(scope, send_date) > max(scheduled_through, now - MAX_CATCH_UP):
-        send_dates.insert(0, send_date)
-        send_date -= ONE_DAY
-    return send_dates
+    due_day_count = min((send_date - scheduled_through).days, MAX_CATCH_UP_DAY_COUNT)
+    return [send_date - timedelta(days=age) for age in reversed(range(due_day_count))]
 
 
 def build_scheduled_runs(scope: Scope, send_date: date, now: datetime) -> list[ReportRun]:
@@ -67,7 +64,7 @@ async def create_due_runs(context: AppContext) -> None:
                 continue
             if runs := [asdict(run) for day in send_dates for run in build_scheduled_runs(scope, day, now)]:
                 await session.execute(insert(ReportRun).values(runs).on_conflict_do_nothing())
-            scope.settings.reports_scheduled_through = get_send_instant(scope, send_dates[-1])
+            scope.settings.reports_scheduled_through = send_dates[-1]
             # One transaction per scope, so that the job never holds the row locks of several stores.
             await session.commit()
 

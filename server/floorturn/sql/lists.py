@@ -26,5 +26,6 @@ def select_page(
 
 
 def contains_all_words(search: str, *columns: SQLColumnExpression[str | None]) -> ColumnElement[bool]:
-    searched_text = func.concat_ws(" ", *columns)
-    return and_(true(), *(searched_text.icontains(word, autoescape=True) for word in search.split()))
+    """Ignores case and accents. `unaccent` also maps the curly apostrophe that iPhones type to the straight one."""
+    searched_text = func.lower(func.unaccent(func.concat_ws(" ", *columns)))
+    return and_(true(), *(func.strpos(searched_text, func.lower(func.unaccent(word))) > 0 for word in search.split()))

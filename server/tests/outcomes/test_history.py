@@ -57,6 +57,13 @@ async def test_search_finds_every_word_literally_in_the_label_or_note(floor, sea
     assert await list_labels(floor, search=search) == expected_labels
 
 
+@pytest.mark.parametrize(("label", "search"), [("Zoë", "zoe"), ("Zoe", "ZOË"), ("O’Brien", "o'brien")])
+async def test_search_ignores_accents_and_the_kind_of_apostrophe(floor, label, search):
+    await floor.log_customer(customer_label=label)
+
+    assert await list_labels(floor, search=search) == [label]
+
+
 async def test_search_finds_a_reps_note_from_an_earlier_year(floor, clock):
     await floor.check_in("A")
     up = await floor.complete_visit(customer_label="Dana")

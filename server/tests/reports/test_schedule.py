@@ -38,6 +38,17 @@ async def test_daily_report_covers_yesterday_and_is_due_at_the_send_time(floor, 
     assert (runs_before, await list_store_runs(floor)) == ([], [("day", "2027-01-13", "2027-01-13")])
 
 
+async def test_send_time_moved_before_the_last_send_skips_no_day(floor, run_scheduler_at):
+    await set_store_recipients(floor, OWNER, daily_send_time="23:30")
+    await run_scheduler_at("2027-01-13T23:30-06:00")
+    changes = {"timezone": "America/New_York", "daily_send_time": "00:15"}
+    read_json(await floor.manager.patch(f"/stores/{floor.store_id}/rules", changes))
+
+    await run_scheduler_at("2027-01-14T00:31-05:00")
+
+    assert await list_store_runs(floor) == [("day", "2027-01-12", "2027-01-12"), ("day", "2027-01-13", "2027-01-13")]
+
+
 async def test_monday_the_first_sends_the_day_the_week_and_the_month(floor, run_scheduler_at):
     await set_store_recipients(floor, OWNER)
 

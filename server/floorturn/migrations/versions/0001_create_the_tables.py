@@ -18,6 +18,7 @@ CREATE TRIGGER refuse_update BEFORE UPDATE ON queue_events EXECUTE FUNCTION refu
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -27,7 +28,7 @@ def upgrade() -> None:
         sa.Column("daily_send_time", sa.Time(), nullable=False),
         sa.Column("report_periods", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("excluded_report_sections", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
-        sa.Column("reports_scheduled_through", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reports_scheduled_through", sa.Date(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
     )
     op.create_table(
@@ -48,7 +49,7 @@ def upgrade() -> None:
         sa.Column("daily_send_time", sa.Time(), nullable=False),
         sa.Column("report_periods", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("excluded_report_sections", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
-        sa.Column("reports_scheduled_through", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reports_scheduled_through", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_regions_org_id"), initially="DEFERRED", deferrable=True
         ),
@@ -182,7 +183,7 @@ def upgrade() -> None:
         sa.Column("daily_send_time", sa.Time(), nullable=False),
         sa.Column("report_periods", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
         sa.Column("excluded_report_sections", postgresql.ARRAY(sa.Text(), dimensions=1), nullable=False),
-        sa.Column("reports_scheduled_through", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reports_scheduled_through", sa.Date(), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id"], ["stores.id"], name=op.f("fk_board_rules_store_id"), initially="DEFERRED", deferrable=True
         ),
