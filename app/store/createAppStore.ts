@@ -52,6 +52,8 @@ export function createAppStore(apiUrl: string, adapter?: AxiosAdapter) {
         serializableCheck: {
           ignoredActions: [FLUSH, PERSIST, REHYDRATE],
           ignoredPaths: [api.reducerPath, boardsSlice.name],
+          // The check measures wall time, so a busy machine exceeds the default 32 ms and logs a false warning.
+          warnAfter: 250,
         },
       })
         .prepend(listeners.middleware)
