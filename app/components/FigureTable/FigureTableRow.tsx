@@ -9,6 +9,8 @@ import { createStyles } from '@/config/theme';
 import { formatCell, type FigureColumn } from './columns';
 import type { FigureTable } from './useFigureTable';
 
+const MAX_SINGLE_LINE_CELL_COUNT = 3;
+
 export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; row: Row }): ReactElement {
   const styles = useStyles();
   const { source, visibleColumns } = table;
@@ -17,6 +19,7 @@ export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; r
   const hint = getHint?.(row);
   const label = [getName(row), hint, ...columns.map(describeCell)].filter(Boolean).join(', ');
   const collapsedColumns = columns.filter((column) => !visibleColumns.includes(column));
+  const isGrid = collapsedColumns.length > MAX_SINGLE_LINE_CELL_COUNT;
 
   const content = (
     <>
@@ -43,7 +46,12 @@ export function FigureTableRow<Row>({ table, row }: { table: FigureTable<Row>; r
       {collapsedColumns.length > 0 && (
         <View style={styles.collapsedCells}>
           {collapsedColumns.map((column) => (
-            <AppText key={column.label} variant="caption" color="secondaryText">
+            <AppText
+              key={column.label}
+              variant="caption"
+              color="secondaryText"
+              style={[styles.collapsedCell, isGrid && styles.gridCell]}
+            >
               {column.label} <AppText variant="captionMedium">{formatCell(column, row)}</AppText>
             </AppText>
           ))}
@@ -73,5 +81,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   cells: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1 },
-  collapsedCells: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, paddingTop: spacing.xs },
+  collapsedCells: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: spacing.xs },
+  collapsedCell: { paddingRight: spacing.sm },
+  gridCell: { minWidth: '50%' },
 }));

@@ -28,12 +28,14 @@ export function RatioBar({ label, ratio, value, detail, tone = 'primary' }: Rati
     <View accessible style={styles.container}>
       <View style={styles.textRow}>
         <AppText style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>{label}</AppText>
-        {!!detail && (
-          <AppText variant="caption" color="secondaryText">
-            {detail}
-          </AppText>
-        )}
-        <AppText variant="bodyBold">{value}</AppText>
+        <View style={styles.figures}>
+          {!!detail && (
+            <AppText variant="caption" color="secondaryText" style={styles.detail}>
+              {detail}
+            </AppText>
+          )}
+          <AppText variant="bodyBold">{value}</AppText>
+        </View>
       </View>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: tones[tone].foreground }]} />
@@ -52,6 +54,8 @@ const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.md,
   },
   label: { flexGrow: 1, flexShrink: 1 },
+  figures: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.md },
+  detail: { flexShrink: 1 },
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border },
   fill: { height: '100%', borderRadius: radius.pill },
 }));

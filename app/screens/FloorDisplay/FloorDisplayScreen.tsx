@@ -7,6 +7,7 @@ import type { BoardRead } from '@/api/generated';
 import { EmptyMessage } from '@/components/EmptyMessage/EmptyMessage';
 import { Icon } from '@/components/Icon/Icon';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
+import { Skeleton } from '@/components/Skeleton/Skeleton';
 import { createStyles } from '@/config/theme';
 import { keepScreenAwake } from '@/device/keepAwake';
 import { useBoard } from '@/hooks/useBoard';
@@ -89,7 +90,12 @@ export function FloorDisplayScreen(): ReactElement {
       return <DisplayBoard board={board} />;
     }
     if (store || storeQuery.isLoading || storeQuery.error) {
-      return <QueryFallback query={store ? feed : storeQuery} />;
+      return (
+        <QueryFallback
+          query={store ? feed : storeQuery}
+          skeleton={<Skeleton height={860 * scale} count={2} horizontal />}
+        />
+      );
     }
     return <EmptyMessage icon="store-off" title={t('display.noStoreTitle')} message={t('display.noStoreMessage')} />;
   };

@@ -14,6 +14,7 @@ import { ElapsedTime } from '@/components/ElapsedTime/ElapsedTime';
 import { PageHeader } from '@/components/PageHeader/PageHeader';
 import { QueryFallback } from '@/components/QueryFallback/QueryFallback';
 import { Screen } from '@/components/Screen/Screen';
+import { Skeleton } from '@/components/Skeleton/Skeleton';
 import { StaleDataBanner } from '@/components/StaleDataBanner/StaleDataBanner';
 import { showToast } from '@/components/Toast/showToast';
 import { VISIT_TYPE_APPEARANCE } from '@/config/appearance';
@@ -94,7 +95,7 @@ export function InVisitScreen({ navigation, route }: StackScreenProps<'InVisit'>
           <VisitDetailsFields up={up} />
         </>
       ) : (
-        <QueryFallback query={floor} />
+        <QueryFallback query={floor} skeleton={<Skeleton height={200} count={2} />} />
       )}
     </Screen>
   );

@@ -44,11 +44,13 @@ function MissingBoard({ boardError, onRetry }: { boardError: unknown; onRetry: (
     );
   }
   return (
-    <>
-      <Skeleton height={104} />
-      <Skeleton height={74} count={3} horizontal />
+    <Columns>
+      <>
+        <Skeleton height={104} />
+        <Skeleton height={94} count={3} horizontal />
+      </>
       <Skeleton count={4} />
-    </>
+    </Columns>
   );
 }
 
