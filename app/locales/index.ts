@@ -1,20 +1,7 @@
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import account from './en/account.json';
-import activity from './en/activity.json';
-import auth from './en/auth.json';
-import common from './en/common.json';
-import display from './en/display.json';
-import errors from './en/errors.json';
-import floor from './en/floor.json';
-import manage from './en/manage.json';
-import navigation from './en/navigation.json';
-import rep from './en/rep.json';
-import reports from './en/reports.json';
-import roster from './en/roster.json';
-
-const en = { common, errors, auth, account, navigation, rep, floor, activity, display, manage, roster, reports };
+import en from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
