@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getApiError } from '@/api/errors';
 import { useReorderQueueMutation } from '@/api/generated';
 import { Button } from '@/components/Button/Button';
-import { ButtonRow } from '@/components/ButtonRow/ButtonRow';
 import { ReasonPanel } from '@/components/ReasonPanel/ReasonPanel';
+import { SmallButtonRow } from '@/components/SmallButtonRow/SmallButtonRow';
 import { showToast } from '@/components/Toast/showToast';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
@@ -70,7 +70,7 @@ export function MoveRepPanel({
       onConfirm={submitMove}
       onClose={onClose}
     >
-      <ButtonRow>
+      <SmallButtonRow>
         <Button
           variant="secondary"
           size="small"
@@ -87,7 +87,7 @@ export function MoveRepPanel({
           disabled={isSaving || toIndex === reorderedQueue.length - 1}
           onPress={() => onChangeTargetIndex(toIndex + 1)}
         />
-      </ButtonRow>
+      </SmallButtonRow>
     </ReasonPanel>
   );
 }

@@ -10,6 +10,7 @@ import { Logo } from '@/components/Logo/Logo';
 import { StorePicker } from '@/components/StorePicker/StorePicker';
 import { playSound, unlockAudio } from '@/device/sound';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useLayout } from '@/hooks/useLayout';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/signOut';
 import { formatTimestamp } from '@/utils/formatDate';
@@ -21,6 +22,7 @@ export function DisplayHeader({ store }: { store: StoreRead | undefined }): Reac
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { scale } = useDisplayScale();
+  const { isCompact } = useLayout();
   const time = useClockValue((nowMs) => (store ? formatTimestamp(nowMs, store.timezone) : null));
   // A browser plays no sound until the page has had a user gesture.
   const [isSoundLocked, setIsSoundLocked] = useState(Platform.OS === 'web');
@@ -31,6 +33,7 @@ export function DisplayHeader({ store }: { store: StoreRead | undefined }): Reac
     playSound('chime');
     setIsSoundLocked(false);
   };
+  const soundProps = { icon: 'volume-high', label: t('display.enableSound'), onPress: enableSound } as const;
 
   return (
     <View style={[styles.header, { gap: 24 * scale }]}>
@@ -38,9 +41,8 @@ export function DisplayHeader({ store }: { store: StoreRead | undefined }): Reac
       <DisplayText role="heading" size={48} variant="title" style={styles.title}>
         {store?.name ?? t('common.appName')}
       </DisplayText>
-      {isSoundLocked && (
-        <Button size="pill" icon="volume-high" label={t('display.enableSound')} onPress={enableSound} />
-      )}
+      {isSoundLocked &&
+        (isCompact ? <IconButton {...soundProps} color="primary" filled /> : <Button {...soundProps} size="pill" />)}
       <StorePicker />
       <DisplayText size={48} variant="figure">
         {time}
@@ -66,5 +68,5 @@ export function DisplayHeader({ store }: { store: StoreRead | undefined }): Reac
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 });

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 /** The screen that the display's sizes are written for. */
 const REFERENCE = { longSide: 1920, shortSide: 1080 };
-const MIN_SCALE = 0.36;
+const MIN_SCALE = 0.32;
 
 /** Returns the factor from the reference screen's pixels to this window's. */
 export function useDisplayScale(): { scale: number; isPortrait: boolean } {
