@@ -12,11 +12,11 @@ export default defineConfig(
   { files: ['app/**', 'dev/**', 'web/**'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['index.js', 'app/**', 'web/**'],
-    ignores: ['**/*.test.*', 'app/testing/**'],
+    ignores: ['**/*.test.*', 'app/__tests__/**'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: ['**/dev/*', '@/testing/*'], message: 'Production code must not import stand-ins.' }] },
+        { patterns: [{ group: ['**/dev/*', '@/__tests__/*'], message: 'Production code must not import stand-ins.' }] },
       ],
     },
   },

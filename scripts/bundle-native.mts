@@ -7,7 +7,7 @@ import { loadEnvironmentFile, ROOT_DIRECTORY } from './environment';
 
 const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = path.join(ROOT_DIRECTORY, 'node_modules/hermes-compiler/hermesc', HERMES_DIRECTORY, 'hermesc');
-const STAND_IN_DIRECTORIES = ['dev/', 'app/testing/'];
+const STAND_IN_DIRECTORIES = ['dev/', 'app/__tests__/'];
 
 function findStandInSources(sourceMapPath: string): string[] {
   const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBoard } from '@/testing/boardFactories';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-import { buildRepBoard, OUT_OF_QUEUE } from '@/testing/repFactories';
-import { publishBoard } from '@/testing/serverActions';
-import { buildStore, buildUser } from '@/testing/sessionFactories';
+import { buildBoard } from '@/__tests__/boardFactories';
+import { advanceTime, renderApp } from '@/__tests__/renderApp';
+import { buildRepBoard, OUT_OF_QUEUE } from '@/__tests__/repFactories';
+import { publishBoard } from '@/__tests__/serverActions';
+import { buildStore, buildUser } from '@/__tests__/sessionFactories';
 
 test('a rep who is promoted while signed in gets the manager tabs', async () => {
   const { fakeApi } = await renderApp({ responses: { getBoard: buildRepBoard() } });

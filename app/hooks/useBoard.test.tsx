@@ -4,10 +4,10 @@ import { Provider } from 'react-redux';
 import { FakeApi, type FakeResponses } from '../../dev/fakeApi';
 import { sessionEnded, sessionReceived } from '@/store/authSlice';
 import { createAppStore } from '@/store/createAppStore';
-import { buildBoard, buildBoardRep } from '@/testing/boardFactories';
-import { FakeWebSocket, installFakeWebSocket } from '@/testing/fakeWebSocket';
-import { advanceTime, createRefusal, FakeReply } from '@/testing/renderApp';
-import { buildSession } from '@/testing/sessionFactories';
+import { buildBoard, buildBoardRep } from '@/__tests__/boardFactories';
+import { FakeWebSocket, installFakeWebSocket } from '@/__tests__/fakeWebSocket';
+import { advanceTime, createRefusal, FakeReply } from '@/__tests__/renderApp';
+import { buildSession } from '@/__tests__/sessionFactories';
 
 import { useBoard } from './useBoard';
 

@@ -1,8 +1,8 @@
 import type { Role } from '@/api/generated';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-import { buildRepBoard } from '@/testing/repFactories';
-import { signOutRep } from '@/testing/sessionActions';
-import { buildSession, buildUser } from '@/testing/sessionFactories';
+import { advanceTime, renderApp } from '@/__tests__/renderApp';
+import { buildRepBoard } from '@/__tests__/repFactories';
+import { signOutRep } from '@/__tests__/sessionActions';
+import { buildSession, buildUser } from '@/__tests__/sessionFactories';
 
 const dependencies = { getPushToken: () => Promise.resolve('device-token') };
 

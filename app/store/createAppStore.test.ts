@@ -1,5 +1,5 @@
 import { api } from '@/api/generated';
-import { buildSession, buildStore, buildUser } from '@/testing/sessionFactories';
+import { buildSession, buildStore, buildUser } from '@/__tests__/sessionFactories';
 import { getServerNow } from '@/utils/serverClock';
 
 import { createRefusal, FakeApi, FakeReply, TIMEOUT, UNREACHABLE } from '../../dev/fakeApi';

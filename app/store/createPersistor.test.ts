@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { buildFinishedUp } from '@/testing/repFactories';
-import { buildSession } from '@/testing/sessionFactories';
+import { buildFinishedUp } from '@/__tests__/repFactories';
+import { buildSession } from '@/__tests__/sessionFactories';
 
 import { sessionReceived } from './authSlice';
 import { createAppStore } from './createAppStore';

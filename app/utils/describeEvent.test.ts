@@ -1,6 +1,6 @@
 import '@/locales';
 
-import { buildQueueEvent } from '@/testing/boardFactories';
+import { buildQueueEvent } from '@/__tests__/boardFactories';
 
 import { describeEvent, describePositionChange } from './describeEvent';
 

@@ -1,5 +1,5 @@
 import '@/locales';
-import { buildBoard, buildBoardRep, buildUp } from '@/testing/boardFactories';
+import { buildBoard, buildBoardRep, buildUp } from '@/__tests__/boardFactories';
 
 import { describeWaitCause } from './describeUp';
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { playSound } from '@/device/sound';
-import { buildUp } from '@/testing/boardFactories';
-import { buildManager, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
+import { buildUp } from '@/__tests__/boardFactories';
+import { buildManager, buildStaffedBoard } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, renderApp } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
 
 jest.mock('@/device/sound');
 

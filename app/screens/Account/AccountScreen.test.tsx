@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { pressControl, submitResult } from '@/testing/interactions';
-import { advanceTime, navigateTo, renderApp } from '@/testing/renderApp';
-import { buildAwaitingBoard } from '@/testing/repFactories';
-import { goOffline } from '@/testing/serverActions';
+import { pressControl, submitResult } from '@/__tests__/interactions';
+import { advanceTime, navigateTo, renderApp } from '@/__tests__/renderApp';
+import { buildAwaitingBoard } from '@/__tests__/repFactories';
+import { goOffline } from '@/__tests__/serverActions';
 
 const openAccount = () => navigateTo('Tabs', { screen: 'AccountTab' });
 

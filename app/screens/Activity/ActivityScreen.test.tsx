@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
-import { buildQueueEvent } from '@/testing/boardFactories';
-import { buildManager, buildPage, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { renderApp } from '@/testing/renderApp';
-import { buildUser } from '@/testing/sessionFactories';
+import { buildQueueEvent } from '@/__tests__/boardFactories';
+import { buildManager, buildPage, buildStaffedBoard } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { renderApp } from '@/__tests__/renderApp';
+import { buildUser } from '@/__tests__/sessionFactories';
 
 function renderActivity(listQueueEvents: FakeResponses['listQueueEvents'], user = buildManager()) {
   jest.setSystemTime(new Date('2027-01-12T03:00:00Z'));

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createRefusal, renderApp } from '@/testing/renderApp';
-import { buildSession, buildUser } from '@/testing/sessionFactories';
+import { createRefusal, renderApp } from '@/__tests__/renderApp';
+import { buildSession, buildUser } from '@/__tests__/sessionFactories';
 
 const newUser = buildUser({ must_change_password: true });
 

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderApp } from '@/testing/renderApp';
+import { renderApp } from '@/__tests__/renderApp';
 
 test('a screen that fails to render offers a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import type { BoardRead } from '@/api/generated';
-import { buildBoard, buildBoardRep, buildUp, getTimestamp } from '@/testing/boardFactories';
-import { buildManager, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
-import { buildStore } from '@/testing/sessionFactories';
+import { buildBoard, buildBoardRep, buildUp, getTimestamp } from '@/__tests__/boardFactories';
+import { buildManager, buildStaffedBoard } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, renderApp, TIMEOUT } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
+import { buildStore } from '@/__tests__/sessionFactories';
 
 const WAITING_APPOINTMENT = buildUp({ visit_type: 'appointment', reserved_rep_id: 'Luis Ortega' });
 

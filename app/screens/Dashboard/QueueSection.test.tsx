@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildManager, buildQueue, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
+import { buildManager, buildQueue, buildStaffedBoard } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
 
 async function renderQueueEditor() {
   const app = await renderApp({ user: buildManager(), responses: { getBoard: buildStaffedBoard(), reorderQueue: [] } });

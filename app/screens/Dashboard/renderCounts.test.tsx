@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import type { BoardRepRead } from '@/api/generated';
 import { AppText } from '@/components/AppText/AppText';
 import { RepRow } from '@/components/RepRow/RepRow';
-import { buildBoard, getTimestamp } from '@/testing/boardFactories';
-import { buildManager, buildQueue } from '@/testing/floorFactories';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
+import { buildBoard, getTimestamp } from '@/__tests__/boardFactories';
+import { buildManager, buildQueue } from '@/__tests__/floorFactories';
+import { advanceTime, renderApp } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
 
 jest.mock('@/components/AppText/AppText', () => ({
   AppText: jest.fn(jest.requireActual('@/components/AppText/AppText').AppText),

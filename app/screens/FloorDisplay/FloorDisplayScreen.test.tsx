@@ -2,12 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { keepScreenAwake } from '@/device/keepAwake';
 import { playSound } from '@/device/sound';
-import { buildBoardRep, getTimestamp } from '@/testing/boardFactories';
-import { buildQueue, buildStaffedBoard } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, renderApp } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
-import { buildUser } from '@/testing/sessionFactories';
+import { buildBoardRep, getTimestamp } from '@/__tests__/boardFactories';
+import { buildQueue, buildStaffedBoard } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, renderApp } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
+import { buildUser } from '@/__tests__/sessionFactories';
 
 jest.mock('@/device/sound');
 jest.mock('@/device/keepAwake');

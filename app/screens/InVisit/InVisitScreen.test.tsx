@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
 import {
   buildAcceptedUp,
   buildAwaitingBoard,
   buildFinishedUp,
   buildInVisitBoard,
   buildRepBoard,
-} from '@/testing/repFactories';
-import { goOffline, goOnline, publishBoard } from '@/testing/serverActions';
+} from '@/__tests__/repFactories';
+import { goOffline, goOnline, publishBoard } from '@/__tests__/serverActions';
 
 function renderVisit(responses: FakeResponses = {}) {
   return renderApp({ responses: { getBoard: buildInVisitBoard(), updateUp: buildAcceptedUp(), ...responses } });

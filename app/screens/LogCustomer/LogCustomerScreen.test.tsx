@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeApi, FakeResponses } from '../../../dev/fakeApi';
 import type { UpCreate } from '@/api/generated';
-import { buildBoardRep, buildUp, getTimestamp } from '@/testing/boardFactories';
-import { buildManager, buildPage, buildStaffedBoard, buildUpDetail } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal, navigateTo, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
+import { buildBoardRep, buildUp, getTimestamp } from '@/__tests__/boardFactories';
+import { buildManager, buildPage, buildStaffedBoard, buildUpDetail } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, navigateTo, renderApp, TIMEOUT } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
 
 const OFFERED_UP = buildUp({ state: 'pending', assigned_rep_id: 'Maya Chen', accept_deadline_at: getTimestamp(60) });
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { ADMIN, buildRules, buildStoreQuestion, STORE_MANAGER, TIMEZONES } from '@/testing/adminFactories';
-import { fillField, pressControl } from '@/testing/interactions';
-import { createRefusal, renderApp } from '@/testing/renderApp';
-import { buildStore } from '@/testing/sessionFactories';
+import { ADMIN, buildRules, buildStoreQuestion, STORE_MANAGER, TIMEZONES } from '@/__tests__/adminFactories';
+import { fillField, pressControl } from '@/__tests__/interactions';
+import { createRefusal, renderApp } from '@/__tests__/renderApp';
+import { buildStore } from '@/__tests__/sessionFactories';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

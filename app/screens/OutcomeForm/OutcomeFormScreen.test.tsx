@@ -2,12 +2,12 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 import type { UpRead } from '@/api/generated';
-import { buildQuestion } from '@/testing/boardFactories';
-import { pressControl, submitResult } from '@/testing/interactions';
-import { createRefusal, renderApp } from '@/testing/renderApp';
-import { buildAwaitingBoard, buildFinishedUp, buildRepBoard } from '@/testing/repFactories';
-import { goOffline, publishBoard } from '@/testing/serverActions';
-import { buildUser } from '@/testing/sessionFactories';
+import { buildQuestion } from '@/__tests__/boardFactories';
+import { pressControl, submitResult } from '@/__tests__/interactions';
+import { createRefusal, renderApp } from '@/__tests__/renderApp';
+import { buildAwaitingBoard, buildFinishedUp, buildRepBoard } from '@/__tests__/repFactories';
+import { goOffline, publishBoard } from '@/__tests__/serverActions';
+import { buildUser } from '@/__tests__/sessionFactories';
 
 const question_snapshot = [
   buildQuestion({ id: 'quote', label: 'Quote given?', type: 'yes_no', options: [], required: false }),

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import type { FakeApi, RecordedRequest } from '../../../dev/fakeApi';
-import { pressControl, submitResult } from '@/testing/interactions';
-import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { buildFinishedUp, buildRepBoard } from '@/testing/repFactories';
-import { goOffline, goOnline } from '@/testing/serverActions';
-import { signInAs, signOutRep } from '@/testing/sessionActions';
-import { buildSession, buildUser } from '@/testing/sessionFactories';
+import { pressControl, submitResult } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
+import { buildFinishedUp, buildRepBoard } from '@/__tests__/repFactories';
+import { goOffline, goOnline } from '@/__tests__/serverActions';
+import { signInAs, signOutRep } from '@/__tests__/sessionActions';
+import { buildSession, buildUser } from '@/__tests__/sessionFactories';
 
 const CANCELLED = createRefusal(409, 'up_cancelled', 'A manager cancelled this visit.');
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildStoreQuestion, STORE_MANAGER } from '@/testing/adminFactories';
-import { fillField, pressControl, setSwitch } from '@/testing/interactions';
-import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { buildStoreQuestion, STORE_MANAGER } from '@/__tests__/adminFactories';
+import { fillField, pressControl, setSwitch } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

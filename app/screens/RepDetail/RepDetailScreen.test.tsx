@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 import type { BoardRepRead } from '@/api/generated';
-import { buildBoard, buildBoardRep, buildQuestion } from '@/testing/boardFactories';
-import { buildManager, buildPage, buildRepResults, buildResultCounts, buildUpDetail } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { createRefusal, renderApp } from '@/testing/renderApp';
-import { waitForPoll } from '@/testing/serverActions';
+import { buildBoard, buildBoardRep, buildQuestion } from '@/__tests__/boardFactories';
+import { buildManager, buildPage, buildRepResults, buildResultCounts, buildUpDetail } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { createRefusal, renderApp } from '@/__tests__/renderApp';
+import { waitForPoll } from '@/__tests__/serverActions';
 
 const RESULTS = buildRepResults({
   day: buildResultCounts({ sold_count: 1, outcome_count: 4, closing_percentage: 25, pending_outcome_count: 2 }),

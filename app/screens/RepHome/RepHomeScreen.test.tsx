@@ -6,9 +6,9 @@ import {
   requestNotificationPermission,
 } from '@/device/notifications';
 import { unlockAudio } from '@/device/sound';
-import { buildBoard, buildBoardRep, buildUp } from '@/testing/boardFactories';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { buildBoard, buildBoardRep, buildUp } from '@/__tests__/boardFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
 import {
   buildAcceptedUp,
   buildFinishedUp,
@@ -17,9 +17,9 @@ import {
   buildPendingUp,
   buildRepBoard,
   OUT_OF_QUEUE,
-} from '@/testing/repFactories';
-import { goOffline, publishBoard } from '@/testing/serverActions';
-import { buildStore } from '@/testing/sessionFactories';
+} from '@/__tests__/repFactories';
+import { goOffline, publishBoard } from '@/__tests__/serverActions';
+import { buildStore } from '@/__tests__/sessionFactories';
 
 jest.mock('@/device/notifications');
 jest.mock('@/device/sound');

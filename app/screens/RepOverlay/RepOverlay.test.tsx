@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { keepScreenAwake } from '@/device/keepAwake';
 import { loopSound, playSound } from '@/device/sound';
 import { loopVibration } from '@/device/vibration';
-import { buildQueueEvent, getTimestamp } from '@/testing/boardFactories';
-import { FakeWebSocket } from '@/testing/fakeWebSocket';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal, FakeReply, navigateTo, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { buildQueueEvent, getTimestamp } from '@/__tests__/boardFactories';
+import { FakeWebSocket } from '@/__tests__/fakeWebSocket';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, FakeReply, navigateTo, renderApp, TIMEOUT } from '@/__tests__/renderApp';
 import {
   buildAcceptedUp,
   buildOnDeckBoard,
@@ -14,8 +14,8 @@ import {
   buildPendingUp,
   buildRepBoard,
   OUT_OF_QUEUE,
-} from '@/testing/repFactories';
-import { goOffline, publishBoard } from '@/testing/serverActions';
+} from '@/__tests__/repFactories';
+import { goOffline, publishBoard } from '@/__tests__/serverActions';
 
 jest.mock('@/device/keepAwake');
 jest.mock('@/device/sound');

@@ -1,10 +1,10 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeApi, FakeResponses } from '../../../dev/fakeApi';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { buildRegionScopes, buildReportSettings } from '@/testing/reportFactories';
-import { buildUser } from '@/testing/sessionFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
+import { buildRegionScopes, buildReportSettings } from '@/__tests__/reportFactories';
+import { buildUser } from '@/__tests__/sessionFactories';
 
 const enterAddress = (text: string) => userEvent.paste(screen.getByLabelText('E-mail address'), text);
 const getSavedSettings = (fakeApi: FakeApi) => fakeApi.getRequests('updateReportSettings')[0]?.body;

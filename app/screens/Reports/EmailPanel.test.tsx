@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ReportRunRead } from '@/api/generated';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal } from '@/testing/renderApp';
-import { renderReports } from '@/testing/renderReports';
-import { buildReportRun } from '@/testing/reportFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal } from '@/__tests__/renderApp';
+import { renderReports } from '@/__tests__/renderReports';
+import { buildReportRun } from '@/__tests__/reportFactories';
 
 const buildRunPage = (...items: ReportRunRead[]) => ({ items, next_cursor: null });
 

@@ -1,10 +1,10 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeApi } from '../../../dev/fakeApi';
-import { pressControl } from '@/testing/interactions';
-import { advanceTime, navigateTo, TIMEOUT } from '@/testing/renderApp';
-import { renderReports } from '@/testing/renderReports';
-import { buildRegionScopes, buildReport, buildReportRep, buildStoreResults } from '@/testing/reportFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { advanceTime, navigateTo, TIMEOUT } from '@/__tests__/renderApp';
+import { renderReports } from '@/__tests__/renderReports';
+import { buildRegionScopes, buildReport, buildReportRep, buildStoreResults } from '@/__tests__/reportFactories';
 
 const getLastParams = (fakeApi: FakeApi) => fakeApi.getRequests('getReport').at(-1)?.params;
 

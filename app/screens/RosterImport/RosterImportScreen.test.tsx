@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { ADMIN, buildRosterPreview, buildRosterRow } from '@/testing/adminFactories';
-import { pressControl, setSwitch } from '@/testing/interactions';
-import { createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { ADMIN, buildRosterPreview, buildRosterRow } from '@/__tests__/adminFactories';
+import { pressControl, setSwitch } from '@/__tests__/interactions';
+import { createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRules, STORE_MANAGER, TIMEZONES } from '@/testing/adminFactories';
-import { fillField, pressControl, setSwitch } from '@/testing/interactions';
-import { createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
+import { buildRules, STORE_MANAGER, TIMEZONES } from '@/__tests__/adminFactories';
+import { fillField, pressControl, setSwitch } from '@/__tests__/interactions';
+import { createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

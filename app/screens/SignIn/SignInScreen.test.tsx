@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createRefusal, renderApp, TIMEOUT, UNREACHABLE } from '@/testing/renderApp';
-import { buildSession } from '@/testing/sessionFactories';
+import { createRefusal, renderApp, TIMEOUT, UNREACHABLE } from '@/__tests__/renderApp';
+import { buildSession } from '@/__tests__/sessionFactories';
 
 async function submitCredentials() {
   await userEvent.paste(screen.getByLabelText('E-mail or username'), 'maya.chen');

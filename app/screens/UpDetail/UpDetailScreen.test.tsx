@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import type { UpDetailRead } from '@/api/generated';
-import { buildBoard, buildQuestion } from '@/testing/boardFactories';
-import { buildManager, buildStaffedBoard, buildUpDetail } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { renderApp } from '@/testing/renderApp';
-import { buildUser } from '@/testing/sessionFactories';
+import { buildBoard, buildQuestion } from '@/__tests__/boardFactories';
+import { buildManager, buildStaffedBoard, buildUpDetail } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { renderApp } from '@/__tests__/renderApp';
+import { buildUser } from '@/__tests__/sessionFactories';
 
 const LOGGED_UP = buildUpDetail({
   state: 'outcome_logged',

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { ADMIN, STORE_MANAGER, TIMEZONES } from '@/testing/adminFactories';
-import { fillField, pressControl } from '@/testing/interactions';
-import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/testing/renderApp';
-import { buildStore, buildUser } from '@/testing/sessionFactories';
+import { ADMIN, STORE_MANAGER, TIMEZONES } from '@/__tests__/adminFactories';
+import { fillField, pressControl } from '@/__tests__/interactions';
+import { advanceTime, createRefusal, renderApp, TIMEOUT } from '@/__tests__/renderApp';
+import { buildStore, buildUser } from '@/__tests__/sessionFactories';
 
 import type { FakeResponses } from '../../../dev/fakeApi';
 

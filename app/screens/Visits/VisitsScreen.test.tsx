@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildManager, buildPage, buildStaffedBoard, buildUpDetail } from '@/testing/floorFactories';
-import { pressControl } from '@/testing/interactions';
-import { renderApp } from '@/testing/renderApp';
+import { buildManager, buildPage, buildStaffedBoard, buildUpDetail } from '@/__tests__/floorFactories';
+import { pressControl } from '@/__tests__/interactions';
+import { renderApp } from '@/__tests__/renderApp';
 
 test('the Dashboard opens the pending outcomes of all days', async () => {
   const up = buildUpDetail({ state: 'finished', customer_label: 'Mr. Okafor' });
