@@ -24,11 +24,11 @@ test('a rep whose only store is deactivated cannot check in', async () => {
   expect(await screen.findByText("You're not at a store yet")).toBeOnTheScreen();
 });
 
-test('a change that leaves the board unchanged appears within a minute', async () => {
+test('a change that leaves the board unchanged appears within 5 minutes', async () => {
   const { fakeApi } = await renderApp({ responses: { getBoard: buildRepBoard() } });
 
   fakeApi.respond({ listStores: [buildStore({ name: 'Lakeside RV' })] });
-  await advanceTime(61_000);
+  await advanceTime(301_000);
 
   expect(screen.getByText('Lakeside RV')).toBeOnTheScreen();
 });

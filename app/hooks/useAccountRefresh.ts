@@ -7,7 +7,7 @@ import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 import { selectCurrentStore } from '@/store/selectedStoreSlice';
 
-const POLLING_INTERVAL_MS = 60_000;
+const POLLING_INTERVAL_MS = 300_000;
 
 function selectOwnPresence(state: RootState): 'unlisted' | 'off' | 'onFloor' | undefined {
   const board = selectBoardEntry(state, selectCurrentStore(state)?.id)?.board;

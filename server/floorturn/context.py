@@ -8,12 +8,12 @@ from uuid import UUID
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.auth.passwords import PasswordHasher
 from floorturn.clock import Clock
 from floorturn.config import Settings
-from floorturn.database import SessionFactory
+from floorturn.database import PollPool, SessionFactory
 from floorturn.push.dispatcher import PushDispatcher
 from floorturn.push.gateway import PushPayload
 
@@ -23,7 +23,7 @@ class AppContext:
     settings: Settings
     clock: Clock
     session_factory: SessionFactory
-    poll_engine: AsyncEngine
+    poll_pool: PollPool
     password_hasher: PasswordHasher
     push_dispatcher: PushDispatcher
 

@@ -1,15 +1,21 @@
 """Engines, sessions and migrations."""
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
 from alembic import command
 from alembic.config import Config
 from psycopg.errors import UniqueViolation
-from sqlalchemy import URL, NullPool, create_engine, make_url
+from sqlalchemy import URL, NullPool, create_engine, exc, make_url
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
 CONNECT_TIMEOUT_S = 2
+POOL_TIMEOUT_S = 5
+POLL_POOL_SIZE = 5
 
 # With the keepalives each side detects a lost peer within 10 s, so that a dead API host releases its store locks.
 SERVER_SETTINGS = {
@@ -41,17 +47,34 @@ def create_database_engine(database_url: str, *, pool_size: int = 10, is_autocom
         skip_autocommit_rollback=True,
         pool_size=pool_size,
         max_overflow=0,
-        pool_timeout=5,
+        pool_timeout=POOL_TIMEOUT_S,
         # Statement parameters include password hashes and customer notes, which must not reach the logs.
         hide_parameters=True,
         connect_args=CONNECTION_PARAMETERS,
     )
 
 
-def create_poll_engine(database_url: str) -> AsyncEngine:
+class PollPool:
     """For board polls, which are most requests. Without a transaction a poll is one round trip instead of three, and
     keeps its prepared statements, which psycopg discards at every rollback. Reports cannot exhaust this pool."""
-    return create_database_engine(database_url, pool_size=5, is_autocommit=True)
+
+    def __init__(self, database_url: str) -> None:
+        self.engine = create_database_engine(database_url, pool_size=POLL_POOL_SIZE, is_autocommit=True)
+        # Admits polls in arrival order. In SQLAlchemy's pool a new request overtakes the waiting ones.
+        self.semaphore = asyncio.Semaphore(POLL_POOL_SIZE)
+
+    @asynccontextmanager
+    async def connect(self) -> AsyncIterator[AsyncConnection]:
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_S):
+                await self.semaphore.acquire()
+        except TimeoutError as error:
+            raise exc.TimeoutError(f"No poll connection was free within {POOL_TIMEOUT_S} s") from error
+        try:
+            async with self.engine.connect() as connection:
+                yield connection
+        finally:
+            self.semaphore.release()
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

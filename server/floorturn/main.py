@@ -21,7 +21,7 @@ from floorturn.board.listener import BoardListener
 from floorturn.clock import Clock, get_utc_now
 from floorturn.config import Settings
 from floorturn.context import AppContext
-from floorturn.database import create_database_engine, create_poll_engine, create_session_factory
+from floorturn.database import PollPool, create_database_engine, create_session_factory
 from floorturn.push.dispatcher import PushDispatcher
 from floorturn.push.gateway import PushGateway
 from floorturn.scheduler import add_jobs
@@ -41,7 +41,7 @@ def create_app(
         settings=settings,
         clock=clock,
         session_factory=create_session_factory(engine),
-        poll_engine=create_poll_engine(settings.database_url),
+        poll_pool=PollPool(settings.database_url),
         password_hasher=password_hasher or PasswordHasher(),
         push_dispatcher=PushDispatcher(push_gateway),
     )
@@ -59,7 +59,7 @@ def create_app(
         listener_task.cancel()
         await asyncio.wait([listener_task])
         await engine.dispose()
-        await context.poll_engine.dispose()
+        await context.poll_pool.engine.dispose()
 
     app = FastAPI(
         title="Floorturn",

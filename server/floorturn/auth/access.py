@@ -65,6 +65,6 @@ async def get_accessible_store(session: AsyncSession, user: User, store_id: UUID
 async def list_accessible_stores(session: AsyncSession, user: User) -> list[Store]:
     query = select(Store).where(Store.org_id == user.org_id).order_by(Store.name, Store.id)
     if user.store_ids:
-        # Every open app lists its stores once a minute, and most users have one store of hundreds.
+        # Every open app lists its stores periodically, and most users have one store of hundreds.
         query = query.where(Store.id.in_(user.store_ids))
     return [store for store in await session.scalars(query) if can_access_store(user, store)]

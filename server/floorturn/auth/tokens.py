@@ -4,7 +4,7 @@ import hashlib
 import hmac
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -33,17 +33,22 @@ def create_access_token(context: AppContext, auth_session_id: UUID) -> str:
     return jwt.encode(claims, load_signing_key(context.settings.jwt_secret), JWT_ALGORITHM)
 
 
-def decode_access_token(context: AppContext, access_token: str) -> AccessClaims:
-    key = load_signing_key(context.settings.jwt_secret)
+# A device sends the same token with every poll. A token that fails verification is not cached.
+@lru_cache(maxsize=10_000)
+def verify_signature(secret: SecretStr, access_token: str) -> AccessClaims:
+    key = load_signing_key(secret)
     try:
-        # PyJWT would compare `exp` with the system clock instead of the injected one.
         claims = jwt.decode(access_token, key, [JWT_ALGORITHM], {"require": ["sid", "exp"], "verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
-    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
-    if expires_at <= context.clock():
+    return AccessClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
+
+
+def decode_access_token(context: AppContext, access_token: str) -> AccessClaims:
+    claims = verify_signature(context.settings.jwt_secret, access_token)
+    if claims.expires_at <= context.clock():
         raise UnauthenticatedError
-    return AccessClaims(UUID(claims["sid"]), expires_at)
+    return claims
 
 
 def hash_refresh_token(refresh_token: str) -> str:

@@ -24,7 +24,7 @@ async def get_board(
 ) -> Response:
     context = get_app_context(request)
     claims = decode_credentials(context, credentials)
-    async with context.poll_engine.connect() as connection:
+    async with context.poll_pool.connect() as connection:
         viewer, board_version = await get_board_viewer(connection, claims, store_id)
         headers = build_cache_headers(viewer, board_version)
         if request.headers.get("If-None-Match") == headers["ETag"]:

@@ -43,7 +43,7 @@ async def send_board_changes(websocket: WebSocket, subscription: Subscription) -
 
 async def authorize_viewer(context: AppContext, claims: AccessClaims, store_id: UUID) -> UserScope:
     # A connection held for the socket's lifetime would exhaust the pool.
-    async with context.poll_engine.connect() as connection:
+    async with context.poll_pool.connect() as connection:
         viewer, _ = await get_board_viewer(connection, claims, store_id)
     return viewer
 
