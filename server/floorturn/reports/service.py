@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.models import ScopeType, Store
@@ -21,6 +21,8 @@ async def begin_snapshot(session: AsyncSession) -> None:
     """Ends the session's transaction and begins one whose queries all see the same visits, so that tables add up."""
     await session.close()
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    # With the default of 4 MB, the planner sorts an organization's ups to group them instead of hashing them.
+    await session.execute(text("SET LOCAL work_mem = '32MB'"))
 
 
 async def get_store_details(session: AsyncSession, store: Store, dates: DateRange, now: datetime) -> StoreDetails:
