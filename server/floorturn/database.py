@@ -8,7 +8,6 @@ from alembic import command
 from alembic.config import Config
 from psycopg.errors import UniqueViolation
 from sqlalchemy import URL, NullPool, create_engine, exc, make_url
-from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -81,7 +80,7 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False, autoflush=False)
 
 
-def is_unique_violation(error: IntegrityError, constraint_name: str) -> bool:
+def is_unique_violation(error: exc.IntegrityError, constraint_name: str) -> bool:
     return isinstance(error.orig, UniqueViolation) and error.orig.diag.constraint_name == constraint_name
 
 

@@ -38,6 +38,7 @@ def create_access_token(context: AppContext, auth_session_id: UUID) -> str:
 def verify_signature(secret: SecretStr, access_token: str) -> AccessClaims:
     key = load_signing_key(secret)
     try:
+        # The result is cached, so `decode_access_token` checks `exp` on every call, against the injected clock.
         claims = jwt.decode(access_token, key, [JWT_ALGORITHM], {"require": ["sid", "exp"], "verify_exp": False})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
