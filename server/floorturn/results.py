@@ -1,10 +1,14 @@
 """Traffic and closing figures, shared by the board, rep results and reports."""
 
+from collections.abc import Sequence
+from typing import Self
+
 from pydantic import computed_field
 from sqlalchemy import func
 
 from floorturn.models import ACCEPTED_UP_STATES, Up, UpState, has_up_state
 from floorturn.schema_types import ResponseSchema
+from floorturn.sql.json_queries import JsonRow
 
 IS_TRAFFIC = ~has_up_state(UpState.CANCELLED)
 
@@ -31,6 +35,12 @@ class ResultCounts(ResponseSchema):
     outcome_count: int = 0
     sold_count: int = 0
     pending_outcome_count: int = 0
+
+    @classmethod
+    def from_sum(cls, rows: Sequence[JsonRow], **fields: object) -> Self:
+        """Takes `fields` as given, and sums each other field over the column of its name."""
+        sums = {name: sum(row[name] for row in rows) for name in cls.model_fields if name not in fields}
+        return cls.model_validate(sums | fields)
 
     @computed_field  # type: ignore[prop-decorator]  # mypy does not support decorators on properties.
     @property

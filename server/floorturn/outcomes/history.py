@@ -56,8 +56,7 @@ async def list_ups(session: AsyncSession, viewer: User, filters: UpFilter) -> Up
 
 
 def sum_results_since(daily_rows: list[Row[*tuple[Any, ...]]], start_date: date) -> ResultCounts:
-    rows = [row for row in daily_rows if row.business_date >= start_date]
-    return ResultCounts(**{name: sum(getattr(row, name) for row in rows) for name in ResultCounts.model_fields})
+    return ResultCounts.from_sum([row._asdict() for row in daily_rows if row.business_date >= start_date])
 
 
 async def get_rep_results(unit: UnitOfWork, viewer: User, store_id: UUID, rep_id: UUID) -> RepResultsRead:

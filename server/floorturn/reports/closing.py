@@ -1,29 +1,15 @@
-"""Counts and closing percentages by store, visit type and rep, and for the previous period."""
+"""Counts and closing percentages by store, rep and visit type."""
 
-from collections import Counter, defaultdict
-from collections.abc import Iterable
-from dataclasses import dataclass
-from datetime import datetime
-from uuid import UUID
+from collections import defaultdict
 
-from sqlalchemy import select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import case, select
 
-from floorturn.clock import to_local_date
 from floorturn.models import Store, Up, User, VisitType
-from floorturn.reports.periods import DateRange, get_previous_range
+from floorturn.reports.periods import DateRange
 from floorturn.reports.queries import VISIT_TYPE_COUNT_COLUMNS, is_up_in_report
-from floorturn.reports.schemas import PeriodComparison, ReportCounts, RepResults, StoreResults, VisitTypeResults
-from floorturn.results import IS_ACCEPTED_VISIT, RESULT_COUNT_COLUMNS, ResultCounts, calculate_percentage
-
-RESULT_COUNT_NAMES = [column.name for column in RESULT_COUNT_COLUMNS]
-
-
-@dataclass(frozen=True)
-class ClosingSummary:
-    totals: ReportCounts
-    visit_types: list[VisitTypeResults]
-    stores: list[StoreResults]
+from floorturn.reports.schemas import RepResults, StoreResults, VisitTypeResults
+from floorturn.results import IS_ACCEPTED_VISIT, IS_TRAFFIC, RESULT_COUNT_COLUMNS, ResultCounts
+from floorturn.sql.json_queries import AnySelect, JsonRow
 
 
 def get_closing_rank(results: ResultCounts) -> tuple[float, int]:
@@ -31,79 +17,37 @@ def get_closing_rank(results: ResultCounts) -> tuple[float, int]:
     return -(results.closing_percentage or 0), -results.outcome_count
 
 
-def build_result_counts(values: Iterable[int]) -> dict[str, int]:
-    return dict(zip(RESULT_COUNT_NAMES, values, strict=True))
-
-
-async def get_closing_summary(session: AsyncSession, stores: list[Store], dates: DateRange) -> ClosingSummary:
-    query = (
-        select(Up.store_id, Up.visit_type, *RESULT_COUNT_COLUMNS)
-        .where(is_up_in_report(stores, dates))
-        .group_by(Up.store_id, Up.visit_type)
-    )
-    totals: Counter[str] = Counter()
-    by_visit_type: dict[VisitType, Counter[str]] = {visit_type: Counter() for visit_type in VisitType}
-    by_store: dict[UUID, Counter[str]] = defaultdict(Counter)
-    for store_id, visit_type, *values in await session.execute(query):
-        counts = build_result_counts(values)
-        by_visit_type[visit_type].update(counts)
-        counts[f"{visit_type}_count"] = counts["traffic_count"]
-        by_store[store_id].update(counts)
-        totals.update(counts)
-
-    store_results = [
-        StoreResults(store_id=store.id, name=store.name, **by_store[store.id])
-        for store in stores
-        if store.active or store.id in by_store
-    ]
-    return ClosingSummary(
-        totals=ReportCounts(**totals),
-        visit_types=[VisitTypeResults(visit_type=visit_type, **counts) for visit_type, counts in by_visit_type.items()],
-        stores=sorted(store_results, key=get_closing_rank),
-    )
-
-
-async def list_rep_results(session: AsyncSession, stores: list[Store], dates: DateRange) -> list[RepResults]:
+def select_rep_counts(stores: list[Store], dates: DateRange) -> AnySelect:
+    """A row for each store and rep. The visits that no rep accepted are in a row whose `rep_id` is null, so that
+    the rows of a store add up to its traffic."""
+    rep_id = case((IS_ACCEPTED_VISIT, Up.assigned_rep_id)).label("rep_id")
     counts = (
-        select(Up.store_id, Up.assigned_rep_id.label("rep_id"), *RESULT_COUNT_COLUMNS, *VISIT_TYPE_COUNT_COLUMNS)
-        .where(is_up_in_report(stores, dates), IS_ACCEPTED_VISIT)
-        .group_by(Up.store_id, Up.assigned_rep_id)
+        select(Up.store_id, rep_id, *RESULT_COUNT_COLUMNS, *VISIT_TYPE_COUNT_COLUMNS)
+        .where(is_up_in_report(stores, dates), IS_TRAFFIC)
+        .group_by(Up.store_id, rep_id)
         .subquery()
     )
-    query = select(counts, User.display_name).join(User, User.id == counts.c.rep_id).order_by(User.display_name)
-    rows = await session.execute(query)
-    return sorted((RepResults.model_validate(row._asdict()) for row in rows), key=get_closing_rank)
+    return select(counts, User.display_name).outerjoin(User, User.id == counts.c.rep_id).order_by(User.display_name)
 
 
-def calculate_change_percentage(count: int, previous_count: int) -> float | None:
-    """Rounds the magnitude, so that a rise and a fall of the same size show the same digits."""
-    magnitude = calculate_percentage(abs(count - previous_count), previous_count)
-    return -magnitude if magnitude and count < previous_count else magnitude
+def list_rep_results(rep_rows: list[JsonRow]) -> list[RepResults]:
+    return sorted((RepResults.model_validate(row) for row in rep_rows if row["rep_id"]), key=get_closing_rank)
 
 
-def calculate_change_points(percentage: float | None, previous_percentage: float | None) -> float | None:
-    return None if percentage is None or previous_percentage is None else round(percentage - previous_percentage, 1)
+def list_store_results(stores: list[Store], rep_rows: list[JsonRow]) -> list[StoreResults]:
+    rows_by_store_id: dict[str, list[JsonRow]] = defaultdict(list)
+    for row in rep_rows:
+        rows_by_store_id[row["store_id"]].append(row)
+    results = [
+        StoreResults.from_sum(rows_by_store_id[str(store.id)], store_id=store.id, name=store.name)
+        for store in stores
+        if store.active or str(store.id) in rows_by_store_id
+    ]
+    return sorted(results, key=get_closing_rank)
 
 
-async def compare_with_previous_period(
-    session: AsyncSession, stores: list[Store], dates: DateRange, totals: ResultCounts, now: datetime
-) -> PeriodComparison:
-    # Around midnight, stores in different time zones are a different number of days into the period.
-    stores_by_range: dict[DateRange, list[Store]] = defaultdict(list)
-    for store in stores:
-        stores_by_range[get_previous_range(dates, to_local_date(now, store.timezone))].append(store)
-    counts: Counter[str] = Counter()
-    for previous_dates, range_stores in stores_by_range.items():
-        query = select(*RESULT_COUNT_COLUMNS).where(is_up_in_report(range_stores, previous_dates))
-        counts.update(build_result_counts((await session.execute(query)).one()))
-
-    previous = ResultCounts(**counts)
-    longest_range = max(stores_by_range, key=lambda item: item.end, default=get_previous_range(dates, now.date()))
-    return PeriodComparison(
-        from_date=longest_range.start,
-        to_date=longest_range.end,
-        totals=previous,
-        traffic_change_percentage=calculate_change_percentage(totals.traffic_count, previous.traffic_count),
-        sold_change_percentage=calculate_change_percentage(totals.sold_count, previous.sold_count),
-        closing_change_points=calculate_change_points(totals.closing_percentage, previous.closing_percentage),
-    )
+def list_visit_type_results(time_rows: list[JsonRow]) -> list[VisitTypeResults]:
+    return [
+        VisitTypeResults.from_sum([row for row in time_rows if row["visit_type"] == visit_type], visit_type=visit_type)
+        for visit_type in VisitType
+    ]

@@ -2,27 +2,41 @@
 
 from datetime import datetime
 
-from sqlalchemy import select, text
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from floorturn.models import ScopeType, Store
 from floorturn.reports.answers import list_question_results
-from floorturn.reports.closing import compare_with_previous_period, get_closing_summary, list_rep_results
+from floorturn.reports.closing import list_rep_results, list_store_results, list_visit_type_results, select_rep_counts
+from floorturn.reports.comparison import (
+    compare_with_previous_period,
+    group_stores_by_previous_range,
+    select_previous_counts,
+)
 from floorturn.reports.fairness import list_rep_fairness
 from floorturn.reports.periods import DateRange, detect_period
 from floorturn.reports.queries import MEDIAN_ACCEPT_SECONDS, is_up_in_report
-from floorturn.reports.schemas import Report, StoreDetails
+from floorturn.reports.schemas import Report, ReportCounts, StoreDetails
 from floorturn.reports.scopes import Scope
-from floorturn.reports.traffic import get_traffic, list_weekday_hours
+from floorturn.reports.traffic import build_traffic, list_weekday_hours, select_time_counts
 from floorturn.results import IS_ACCEPTED_VISIT
+from floorturn.sql.json_queries import fetch_in_parallel
+
+PLANNER_SETTINGS = {
+    # With the default of 4 MB, the planner sorts an organization's ups to group them instead of hashing them.
+    "work_mem": "32MB",
+    # No scan gets workers of its own. If one did, the queries of `fetch_in_parallel` would run one after another.
+    "min_parallel_index_scan_size": "1TB",
+    "min_parallel_table_scan_size": "1TB",
+}
 
 
 async def begin_snapshot(session: AsyncSession) -> None:
     """Ends the session's transaction and begins one whose queries all see the same visits, so that tables add up."""
     await session.close()
     await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-    # With the default of 4 MB, the planner sorts an organization's ups to group them instead of hashing them.
-    await session.execute(text("SET LOCAL work_mem = '32MB'"))
+    is_local = True
+    await session.execute(select(*(func.set_config(name, value, is_local) for name, value in PLANNER_SETTINGS.items())))
 
 
 async def get_store_details(session: AsyncSession, store: Store, dates: DateRange, now: datetime) -> StoreDetails:
@@ -37,9 +51,16 @@ async def build_report(session: AsyncSession, scope: Scope, dates: DateRange, no
     """Discards uncommitted changes of `session`, and leaves it in the report's snapshot."""
     await begin_snapshot(session)
     stores = scope.stores
-    summary = await get_closing_summary(session, stores, dates)
-    traffic = await get_traffic(session, stores, dates)
-    median_accept_query = select(MEDIAN_ACCEPT_SECONDS).where(is_up_in_report(stores, dates), IS_ACCEPTED_VISIT)
+    stores_by_previous_range = group_stores_by_previous_range(stores, dates, now)
+    rep_rows, time_rows, previous_rows, [median_row] = await fetch_in_parallel(
+        session,
+        select_rep_counts(stores, dates),
+        select_time_counts(stores, dates),
+        select_previous_counts(stores_by_previous_range),
+        select(MEDIAN_ACCEPT_SECONDS.label("accept_s")).where(is_up_in_report(stores, dates), IS_ACCEPTED_VISIT),
+    )
+    totals = ReportCounts.from_sum(rep_rows)
+    traffic = build_traffic(dates, time_rows)
     is_one_store = scope.type == ScopeType.STORE
     return Report(
         scope=scope.type,
@@ -48,13 +69,13 @@ async def build_report(session: AsyncSession, scope: Scope, dates: DateRange, no
         period=detect_period(dates),
         from_date=dates.start,
         to_date=dates.end,
-        totals=summary.totals,
-        median_accept_s=await session.scalar(median_accept_query),
-        previous=await compare_with_previous_period(session, stores, dates, summary.totals, now),
+        totals=totals,
+        median_accept_s=median_row["accept_s"],
+        previous=compare_with_previous_period(totals, stores_by_previous_range, previous_rows),
         bucket_unit=traffic.bucket_unit,
         traffic_buckets=traffic.traffic_buckets,
-        visit_types=summary.visit_types,
-        stores=summary.stores,
-        reps=await list_rep_results(session, stores, dates),
+        visit_types=list_visit_type_results(time_rows),
+        stores=list_store_results(stores, rep_rows),
+        reps=list_rep_results(rep_rows),
         store_details=await get_store_details(session, stores[0], dates, now) if is_one_store else None,
     )

@@ -1,6 +1,6 @@
 """Traffic over time, in each store's own calendar."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from itertools import groupby
 
 from sqlalchemy import Integer, cast, func, select
@@ -10,7 +10,8 @@ from floorturn.models import ReportPeriod, Store, Up
 from floorturn.reports.periods import DateRange, get_period_range
 from floorturn.reports.queries import is_up_in_report
 from floorturn.reports.schemas import BucketUnit, Traffic, TrafficBucket, WeekdayHourTraffic
-from floorturn.results import IS_TRAFFIC
+from floorturn.results import IS_TRAFFIC, RESULT_COUNT_COLUMNS
+from floorturn.sql.json_queries import AnySelect, JsonRow, aggregate_json_rows
 
 MAX_DAY_BUCKET_COUNT = 62
 
@@ -30,26 +31,35 @@ def build_bucket(dates: DateRange, counts: Counter[str], hour: int | None = None
     return TrafficBucket(start_date=dates.start, end_date=dates.end, hour=hour, traffic_count=counts.total(), **counts)
 
 
-async def get_traffic(session: AsyncSession, stores: list[Store], dates: DateRange) -> Traffic:
-    unit = get_bucket_unit(dates)
-    key_column = Up.arrival_hour if unit == "hour" else Up.business_date
-    query = (
-        select(key_column, Up.visit_type, func.count())
-        .where(is_up_in_report(stores, dates), IS_TRAFFIC)
-        .group_by(key_column, Up.visit_type)
+def select_time_counts(stores: list[Store], dates: DateRange) -> AnySelect:
+    """A row for each visit type and `time_key`: the hour in a report on one day, and otherwise the date."""
+    time_column = Up.arrival_hour if get_bucket_unit(dates) == "hour" else Up.business_date
+    return (
+        select(time_column.label("time_key"), Up.visit_type, *RESULT_COUNT_COLUMNS)
+        .where(is_up_in_report(stores, dates))
+        .group_by(time_column, Up.visit_type)
     )
-    counts: dict[object, Counter[str]] = {key: Counter() for key in [*range(24), *dates.list_dates()]}
-    for key, visit_type, up_count in await session.execute(query):
-        counts[key][f"{visit_type}_count"] = up_count
 
+
+def build_traffic(dates: DateRange, time_rows: list[JsonRow]) -> Traffic:
+    counts: dict[int | str, Counter[str]] = defaultdict(Counter)
+    for row in time_rows:
+        counts[row["time_key"]][f"{row['visit_type']}_count"] = row["traffic_count"]
+
+    unit = get_bucket_unit(dates)
     if unit == "hour":
         buckets = [build_bucket(dates, counts[hour], hour) for hour in range(24)]
     else:
         buckets = [
-            build_bucket(bucket_dates, sum((counts[day] for day in bucket_dates.list_dates()), Counter()))
+            build_bucket(bucket_dates, sum((counts[day.isoformat()] for day in bucket_dates.list_dates()), Counter()))
             for bucket_dates in split_date_range(dates, ReportPeriod(unit))
         ]
     return Traffic(bucket_unit=unit, traffic_buckets=buckets)
+
+
+async def get_traffic(session: AsyncSession, stores: list[Store], dates: DateRange) -> Traffic:
+    result = await session.execute(aggregate_json_rows(select_time_counts(stores, dates)))
+    return build_traffic(dates, result.scalar_one())
 
 
 def get_hour_range(hours: list[int]) -> range:
