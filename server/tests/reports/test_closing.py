@@ -65,6 +65,21 @@ async def test_rep_figures_equal_rep_detail(floor):
     assert (rep["traffic_count"], rep["closing_percentage"]) == (2, 50.0)
 
 
+async def test_visit_that_no_rep_accepted_counts_for_the_store_only(factory, floor):
+    await factory.insert_rows(*build_visits(floor), *build_visits(floor, state=UpState.UNSERVED))
+
+    report = await get_store_report(floor)
+
+    assert [store["traffic_count"] for store in report["stores"]] == [2]
+    assert [rep["traffic_count"] for rep in report["reps"]] == [1]
+
+
+async def test_reps_with_equal_figures_are_in_name_order(factory, floor):
+    await factory.insert_rows(*build_visits(floor, rep="C"), *build_visits(floor), *build_visits(floor, rep="B"))
+
+    assert [rep["display_name"] for rep in (await get_store_report(floor))["reps"]] == ["A", "B", "C"]
+
+
 async def test_reps_are_ranked_by_closing_percentage_with_null_last(factory, floor):
     await factory.insert_rows(
         *build_visits(floor, rep="A", state=UpState.FINISHED),
@@ -81,6 +96,17 @@ async def test_region_report_omits_stores_of_other_regions(factory, floor, admin
     await factory.insert_rows(*build_visits(floor, count=5), *build_visits(regional_floor, count=2))
 
     assert (await get_report(admin, "region", region.id))["totals"]["traffic_count"] == 2
+
+
+async def test_deactivated_store_is_listed_only_with_visits(factory, floor, admin):
+    unvisited_store = await factory.create_store(floor.organization, "Valley Auto")
+    await factory.insert_rows(*build_visits(floor))
+    read_json(await admin.patch(f"/stores/{floor.store_id}", {"active": False}))
+    read_json(await admin.patch(f"/stores/{unvisited_store.id}", {"active": False}))
+
+    report = await get_report(admin, "org", floor.organization.id)
+
+    assert [store["name"] for store in report["stores"]] == ["Northgate Motors"]
 
 
 async def test_region_without_stores_has_an_empty_report(factory, floor, admin):
