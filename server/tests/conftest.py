@@ -35,6 +35,14 @@ def database_url():
 
 
 @pytest.fixture
+def empty_database_url(database_url):
+    url = replace_database_name(database_url, f"floorturn_test_{uuid4().hex}")
+    create_database_if_missing(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture
 def settings(database_url):
     return DevSettings(database_url=database_url)
 

@@ -4,7 +4,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Identity, Index
+from sqlalchemy import BigInteger, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from floorturn.models.base import Base, StoreId, UpId, UserId
@@ -38,6 +38,17 @@ class QueueEvent(Base, kw_only=True):
     __table_args__ = (
         Index(None, "store_id", "business_date", "sequence"),
         Index(None, "store_id", "rep_id", "business_date", "sequence"),
+        # Covers the event queries of the fairness report. Without it, they read a table page for nearly every event.
+        Index(
+            "ix_queue_events_fairness",
+            "store_id",
+            "business_date",
+            postgresql_include=["rep_id", "kind", "actor_id", "at", "sequence"],
+            postgresql_where=text(
+                "kind IN ('check_in', 'break', 'check_out', 'remove', 'midnight_reset', 'skip')"
+                " OR kind IN ('reorder', 'remove', 'reassign', 'cancel', 'assign') AND actor_id IS NOT NULL"
+            ),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default_factory=uuid4)

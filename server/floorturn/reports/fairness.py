@@ -24,6 +24,7 @@ from floorturn.sql.json_queries import AnySelect
 SECONDS_PER_HOUR = 3600
 # A time zone edit between a check-in and its leaving event can give them different business dates.
 MAX_TIMEZONE_DATE_SHIFT = timedelta(days=2)
+# The predicate of ix_queue_events_fairness repeats these kinds: a new one needs a migration.
 LEAVING_KINDS = (EventKind.BREAK, EventKind.CHECK_OUT, EventKind.REMOVE, EventKind.MIDNIGHT_RESET)
 # An assignment has an actor only when a manager chose the rep.
 MANAGER_MOVE_KINDS = (EventKind.REORDER, EventKind.REMOVE, EventKind.REASSIGN, EventKind.CANCEL, EventKind.ASSIGN)

@@ -1,6 +1,5 @@
 import asyncio
 import socket
-from uuid import uuid4
 
 import pytest
 from alembic.autogenerate import compare_metadata
@@ -8,7 +7,7 @@ from alembic.migration import MigrationContext
 from sqlalchemy import NullPool, create_engine
 from typer.testing import CliRunner
 
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
+from dev.databases import replace_database_name
 from floorturn.cli import cli
 from floorturn.database import build_driver_url
 from floorturn.models import Base
@@ -26,14 +25,6 @@ COMMANDS = [["migrate"], CREATE_ORGANIZATION, ["reset-password", "--subject=mari
 @pytest.fixture(autouse=True)
 def directory_without_env_file(tmp_path, monkeypatch):
     monkeypatch.chdir(tmp_path)
-
-
-@pytest.fixture
-def empty_database_url(database_url):
-    url = replace_database_name(database_url, f"floorturn_test_{uuid4().hex}")
-    create_database_if_missing(url)
-    yield url
-    drop_database(url)
 
 
 async def run_command(arguments, database_url):
