@@ -28,6 +28,9 @@ PLANNER_SETTINGS = {
     # No scan gets workers of its own. If one did, the queries of `fetch_in_parallel` would run one after another.
     "min_parallel_index_scan_size": "1TB",
     "min_parallel_table_scan_size": "1TB",
+    # Simultaneous reports share one worker, which leaves the other cores to the board. This limits the workers that
+    # start; limiting the planned ones with max_parallel_workers_per_gather would give a serial plan.
+    "max_parallel_workers": "1",
 }
 
 
