@@ -12,9 +12,15 @@ export type AnswerErrors = Record<string, string>;
 const NUMBER_PATTERN = /^-?\d{1,12}(\.\d{1,4})?$/;
 const GROUPED_NUMBER_PATTERN = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/;
 
+/** Removes a leading dollar sign and thousands separators. A decimal comma stays, so that validation refuses it. */
+function normalizeNumber(text: string): string {
+  const number = text.replace(/^(-?)\$\s*(?=\d)/, '$1');
+  return GROUPED_NUMBER_PATTERN.test(number) ? number.replaceAll(',', '') : number;
+}
+
 function getAnswerValue(question: QuestionSnapshot, values: AnswerValues): string {
   const value = values[question.id]?.trim() ?? '';
-  return question.type === 'number' && GROUPED_NUMBER_PATTERN.test(value) ? value.replaceAll(',', '') : value;
+  return question.type === 'number' ? normalizeNumber(value) : value;
 }
 
 export function findAnswerErrors(questions: readonly QuestionSnapshot[], values: AnswerValues): AnswerErrors {

@@ -69,7 +69,24 @@ test('a missing required answer stops the submission', async () => {
   expect(fakeApi.getRequests('submitOutcome')).toHaveLength(0);
 });
 
-test.each(['12,5', '1.2.3', 'ten'])('the number %p is refused at its field', async (text) => {
+test.each([
+  ['$1,250.50', '1250.50'],
+  ['-$ 300', '-300'],
+])('the amount %p is sent as %p', async (text, value) => {
+  const { fakeApi } = await renderForm();
+  fireEvent.changeText(screen.getByLabelText('Price'), text);
+
+  await submitResult('Sold');
+
+  expect(fakeApi.getRequests('submitOutcome')[0]?.body).toEqual({
+    answers: [
+      { question_id: 'price', value },
+      { question_id: 'result', value: 'Sold' },
+    ],
+  });
+});
+
+test.each(['12,5', '1.2.3', 'ten', '$'])('the number %p is refused at its field', async (text) => {
   await renderForm();
   fireEvent.changeText(screen.getByLabelText('Price'), text);
 
@@ -129,6 +146,14 @@ describe('for a manager', () => {
 
     expect(screen.getByText('Review it first.')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Lost' })).toBeChecked();
+  });
+
+  test("a rep's sale is confirmed without praise", async () => {
+    await renderManagerForm({ submitOutcome: buildFinishedUp({ state: 'outcome_logged', is_sold: true }) });
+
+    await submitResult('Sold');
+
+    expect(screen.getByText('Sale logged')).toBeOnTheScreen();
   });
 
   test('Submit is disabled offline', async () => {

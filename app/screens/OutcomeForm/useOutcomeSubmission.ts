@@ -63,7 +63,10 @@ export function useOutcomeSubmission(up: UpRead, onClose: () => void) {
     }
     onClose();
     if (result.loggedUp?.is_sold) {
-      showToast({ icon: 'check-decagram', title: t('rep.outcome.sold') });
+      showToast({
+        icon: 'check-decagram',
+        title: t(user.role === 'rep' ? 'rep.outcome.sold' : 'rep.outcome.soldByRep'),
+      });
     } else if (result.loggedUp) {
       showToast({ title: t('rep.outcome.logged') });
     } else {
