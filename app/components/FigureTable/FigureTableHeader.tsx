@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   cell: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', borderRadius: radius.control },
   nameCell: { flex: 1 },
-  figureCell: { justifyContent: 'flex-end', paddingLeft: spacing.xs },
+  figureCell: { justifyContent: 'flex-end', paddingLeft: spacing.sm },
   label: { flexShrink: 1 },
 });
