@@ -77,6 +77,17 @@ async def test_reassignment_is_a_manager_move_for_both_reps(floor):
     assert [(await get_fairness(floor, name))["manager_move_count"] for name in "ABC"] == [1, 0, 1]
 
 
+async def test_reassignment_to_the_same_rep_is_one_manager_move(floor, clock, context):
+    await floor.check_in("A")
+    up = await floor.log_appointment("A")
+    clock.advance(seconds=60)
+    await expire_deadlines(context)
+
+    await floor.reassign_up(up, "A")
+
+    assert (await get_fairness(floor, "A"))["manager_move_count"] == 1
+
+
 async def test_floor_time_is_unchanged_by_a_timezone_edit_to_a_later_date(floor, clock):
     await floor.check_in("A")
     await floor.update_rules(timezone="Asia/Tokyo")

@@ -38,6 +38,9 @@ def reassign_up(board: BoardState, up: Up, rep: RepStatus, reason: str) -> None:
     if not board.is_eligible(rep):
         raise ConflictError("rep_not_eligible", "That rep can't take a customer right now.")
     previous_rep_id = up.assigned_rep_id or up.reserved_rep_id
+    if previous_rep_id == rep.user_id:
+        # The up is taken from nobody, and the ASSIGN event alone names the rep.
+        previous_rep_id = None
     with board.record_event(EventKind.REASSIGN, previous_rep_id, up, reason):
         restore_turn(board, up)
         unassign_up(up)
@@ -47,7 +50,7 @@ def reassign_up(board: BoardState, up: Up, rep: RepStatus, reason: str) -> None:
             reserve_appointment(board, up, rep.user_id)
         else:
             clear_reservation(up)
-            if previous_rep_id is not None and previous_rep_id != rep.user_id:
+            if previous_rep_id is not None:
                 up.excluded_rep_ids = [*up.excluded_rep_ids, previous_rep_id]
     offer_up(board, up, rep, is_automatic=False)
 
