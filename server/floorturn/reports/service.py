@@ -60,7 +60,7 @@ async def build_report(session: AsyncSession, scope: Scope, dates: DateRange, no
         select_rep_counts(stores, dates),
         select_time_counts(stores, dates),
         select_previous_counts(stores_by_previous_range),
-        select(MEDIAN_ACCEPT_SECONDS.label("accept_s")).where(is_up_in_report(stores, dates), IS_ACCEPTED_VISIT),
+        select(MEDIAN_ACCEPT_SECONDS.label("median_s")).where(is_up_in_report(stores, dates), IS_ACCEPTED_VISIT),
     )
     totals = ReportCounts.from_sum(rep_rows)
     traffic = build_traffic(dates, time_rows)
@@ -73,7 +73,7 @@ async def build_report(session: AsyncSession, scope: Scope, dates: DateRange, no
         from_date=dates.start,
         to_date=dates.end,
         totals=totals,
-        median_accept_s=median_row["accept_s"],
+        median_accept_s=median_row["median_s"],
         previous=compare_with_previous_period(totals, stores_by_previous_range, previous_rows),
         bucket_unit=traffic.bucket_unit,
         traffic_buckets=traffic.traffic_buckets,
