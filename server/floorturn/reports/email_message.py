@@ -10,7 +10,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 from floorturn.models import ReportPeriod, ReportSection
 from floorturn.reports.csv_files import CsvFile
-from floorturn.reports.email_sections import build_email_sections, format_percentage
+from floorturn.reports.email_sections import build_email_sections, format_percentage, format_seconds
 from floorturn.reports.periods import DateRange, format_date_range
 from floorturn.reports.schemas import Report
 from floorturn.reports.table_export import export_tables
@@ -91,6 +91,7 @@ def build_email(
         "dates": format_date_range(report.dates),
         "previous_dates": format_date_range(DateRange(report.previous.from_date, report.previous.to_date)),
         "totals": report.totals,
+        "median_accept": None if report.median_accept_s is None else format_seconds(report.median_accept_s),
         "headlines": build_headlines(report),
         "sections": build_email_sections(report, sections) if report.totals.traffic_count else [],
         "has_too_many_visits": ReportSection.VISITS in sections and visits_file is None,

@@ -45,9 +45,10 @@ def get_cells(source: object, columns: dict[str, str]) -> list[object]:
 
 
 def build_total_rows(report: Report) -> Iterator[CsvRow]:
-    yield ["Period", "From", "To", *RESULT_COLUMNS]
-    for label, period in (("This period", report), ("Previous period", report.previous)):
-        yield [label, period.from_date, period.to_date, *get_cells(period.totals, RESULT_COLUMNS)]
+    yield ["Period", "From", "To", *RESULT_COLUMNS, "Median seconds to accept"]
+    periods = (("This period", report, report.median_accept_s), ("Previous period", report.previous, None))
+    for label, period, median_accept_s in periods:
+        yield [label, period.from_date, period.to_date, *get_cells(period.totals, RESULT_COLUMNS), median_accept_s]
 
 
 def build_traffic_rows(report: Report) -> Iterator[CsvRow]:

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
@@ -35,6 +36,15 @@ def list_attachment_contents(message):
 
 async def test_subject_names_the_period_and_the_scope(floor, send_email):
     assert (await send_email(floor))["Subject"] == "Daily report: Northgate Motors, Wed, Jan 13, 2027"
+
+
+@pytest.mark.parametrize("subtype", ["plain", "html"])
+async def test_summary_shows_the_median_time_to_accept(factory, floor, clock, send_email, subtype):
+    await factory.insert_rows(
+        *build_visits(floor, assigned_at=clock.now, accepted_at=clock.now + timedelta(seconds=29))
+    )
+
+    assert "Median time to accept: 29 s." in get_body_text(await send_email(floor), subtype)
 
 
 async def test_both_parts_show_the_closing_percentage(factory, floor, send_email):

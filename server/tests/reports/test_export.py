@@ -1,4 +1,5 @@
 import codecs
+from datetime import timedelta
 
 import pytest
 
@@ -26,12 +27,22 @@ async def test_export_is_a_named_utf8_file_with_a_byte_order_mark(floor):
     )
 
 
+async def test_totals_hold_the_median_time_to_accept(factory, floor, clock):
+    await factory.insert_rows(
+        *build_visits(floor, assigned_at=clock.now, accepted_at=clock.now + timedelta(seconds=29))
+    )
+
+    _, headers, totals, *_ = parse_csv((await request_export(floor, "tables")).content)
+
+    assert totals[headers.index("Median seconds to accept")] == "29"
+
+
 async def test_tables_hold_the_figures_of_the_report(factory, floor):
     await factory.insert_rows(*build_visits(floor, count=16, sold_count=1))
 
     rows = parse_csv((await request_export(floor, "tables")).content)
 
-    assert ["This period", "2027-01-13", "2027-01-13", "16", "16", "1", "6.3", "0"] in rows
+    assert ["This period", "2027-01-13", "2027-01-13", "16", "16", "1", "6.3", "0", ""] in rows
     assert ["A", "Northgate Motors", "16", "0", "0", "16", "16", "1", "6.3", "0"] in rows
 
 
