@@ -65,7 +65,7 @@ export function useOutcomeSubmission(up: UpRead, onClose: () => void) {
     if (result.loggedUp?.is_sold) {
       showToast({
         icon: 'check-decagram',
-        title: t(user.role === 'rep' ? 'rep.outcome.sold' : 'rep.outcome.soldByRep'),
+        title: t(user.role === 'rep' ? 'rep.outcome.sold' : 'rep.outcome.soldForManager'),
       });
     } else if (result.loggedUp) {
       showToast({ title: t('rep.outcome.logged') });

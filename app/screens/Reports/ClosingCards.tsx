@@ -53,6 +53,10 @@ export function RepsCard({ report: { reps, stores, store_details } }: { report: 
   const wideRepCount = store_details ? 13 : 6 + Math.min(stores.length, MAX_STORE_ROW_COUNT);
   const topReps = reps.slice(0, isCompact ? 5 : wideRepCount);
   const storeNames = new Map(stores.length > 1 ? stores.map((store) => [store.store_id, store.name]) : []);
+  const getRepLabel = (rep: RepResults): string => {
+    const hasOtherStore = reps.some((other) => other.rep_id === rep.rep_id && other.store_id !== rep.store_id);
+    return joinDetails(rep.display_name, hasOtherStore ? storeNames.get(rep.store_id) : undefined);
+  };
   const seeAllAction = {
     label: t('reports.table.seeAll', { value: formatCount(reps.length) }),
     onPress: () => setIsPanelOpen(true),
@@ -65,7 +69,7 @@ export function RepsCard({ report: { reps, stores, store_details } }: { report: 
       {topReps.map((rep) => (
         <RatioBar
           key={`${rep.rep_id} ${rep.store_id}`}
-          label={rep.display_name}
+          label={getRepLabel(rep)}
           {...getClosingBarProps(rep, topReps)}
         />
       ))}

@@ -121,6 +121,15 @@ describe('figures', () => {
     expect(screen.getByText('Sum 12,500.1234 · average 6,250.06')).toBeOnTheScreen();
   });
 
+  test('a rep of two stores has a bar that names each store', async () => {
+    const reps = [buildReportRep(), buildReportRep({ store_id: 'store-2' })];
+
+    await renderReports({ ...regionResponses, getReport: { ...regionResponses.getReport, reps } });
+
+    expect(screen.getByText('Maya Chen · Northgate Motors')).toBeOnTheScreen();
+    expect(screen.getByText('Maya Chen · Valley Auto')).toBeOnTheScreen();
+  });
+
   test('the last of 2,500 reps is found by search', async () => {
     const reps = Array.from({ length: 2500 }, (_, index) =>
       buildReportRep({ rep_id: `rep-${index}`, display_name: `Rep ${index}` }),
