@@ -66,7 +66,7 @@ async def test_visit_rows_equal_the_traffic_count(factory, floor):
     assert sorted(visit["Status"] for visit in await list_exported_visits(floor)) == ["Left unserved", "Outcome logged"]
 
 
-@pytest.mark.parametrize("label", ["=1+1", "+1 555 0100", "-2+3", "@SUM(A1)"])
+@pytest.mark.parametrize("label", ["=1+1", "+1 555 0100", "-2+3", "@SUM(A1)", "00123", "4155550100123456"])
 async def test_customer_label_stays_text(floor, label):
     await floor.log_customer(customer_label=label)
 
