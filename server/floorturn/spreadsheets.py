@@ -1,4 +1,4 @@
-"""Writes CSV that a spreadsheet opens with the right encoding and with users' text as text."""
+"""Writes CSV that a spreadsheet opens with the right encoding and without running or shortening users' text."""
 
 import csv
 import re

@@ -1,10 +1,7 @@
-from uuid import uuid4
-
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import text
 
-from dev.databases import create_database_if_missing, drop_database, replace_database_name
 from dev.fake_push_gateway import FakePushGateway
 from dev.settings import DevSettings
 from floorturn.auth.passwords import LOW_COST, PasswordHasher
@@ -12,6 +9,7 @@ from floorturn.database import apply_migrations
 from floorturn.main import create_app
 from floorturn.models import Base, Role
 from tests.support.clock import FakeClock
+from tests.support.databases import create_temporary_database
 from tests.support.factory import Factory
 
 DELETE_ALL_ROWS = text("; ".join(f"DELETE FROM {table.name}" for table in reversed(Base.metadata.sorted_tables)))
@@ -25,21 +23,15 @@ def anyio_backend():
 @pytest.fixture(scope="session")
 def database_url():
     """A migrated database of this test process, on the server that DATABASE_URL names."""
-    url = replace_database_name(DevSettings().database_url, f"floorturn_test_{uuid4().hex}")
-    create_database_if_missing(url)
-    try:
+    with create_temporary_database(DevSettings().database_url) as url:
         apply_migrations(url)
         yield url
-    finally:
-        drop_database(url)
 
 
 @pytest.fixture
 def empty_database_url(database_url):
-    url = replace_database_name(database_url, f"floorturn_test_{uuid4().hex}")
-    create_database_if_missing(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database(database_url) as url:
+        yield url
 
 
 @pytest.fixture

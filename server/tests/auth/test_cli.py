@@ -2,16 +2,12 @@ import asyncio
 import socket
 
 import pytest
-from alembic.autogenerate import compare_metadata
-from alembic.migration import MigrationContext
-from sqlalchemy import NullPool, create_engine
 from typer.testing import CliRunner
 
 from dev.databases import replace_database_name
 from floorturn.cli import cli
-from floorturn.database import build_driver_url
-from floorturn.models import Base
 from tests.support.api_user import read_json
+from tests.support.databases import list_differences_from_models
 
 CREATE_ORGANIZATION = [
     "create-organization",
@@ -41,8 +37,7 @@ def get_error_line(result):
 async def test_migrate_creates_the_schema_of_the_models(empty_database_url):
     await run_command(["migrate"], empty_database_url)
 
-    with create_engine(build_driver_url(empty_database_url), poolclass=NullPool).connect() as connection:
-        assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
+    assert list_differences_from_models(empty_database_url) == []
 
 
 async def test_migrate_on_a_current_database_succeeds(database_url):

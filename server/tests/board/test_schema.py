@@ -1,11 +1,9 @@
 import pytest
-from alembic.autogenerate import compare_metadata
-from alembic.migration import MigrationContext
-from sqlalchemy import NullPool, create_engine, update
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from floorturn.database import build_driver_url
-from floorturn.models import Base, QueueEvent, RepState, RepStatus, Role, Up
+from floorturn.models import QueueEvent, RepState, RepStatus, Role, Up
+from tests.support.databases import list_differences_from_models
 
 
 async def commit_statement(context, statement):
@@ -14,8 +12,7 @@ async def commit_statement(context, statement):
 
 
 def test_models_match_the_migrations(database_url):
-    with create_engine(build_driver_url(database_url), poolclass=NullPool).connect() as connection:
-        assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
+    assert list_differences_from_models(database_url) == []
 
 
 async def test_database_refuses_two_reps_at_one_position(floor, context):

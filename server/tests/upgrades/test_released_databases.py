@@ -2,12 +2,10 @@ from pathlib import Path
 
 import psycopg
 import pytest
-from alembic.autogenerate import compare_metadata
-from alembic.migration import MigrationContext
-from sqlalchemy import MetaData, NullPool, create_engine
+from sqlalchemy import MetaData
 
-from floorturn.database import apply_migrations, build_driver_url
-from floorturn.models import Base
+from floorturn.database import apply_migrations
+from tests.support.databases import connect_to_database, list_differences_from_models
 
 
 @pytest.fixture(params=sorted(Path(__file__).parent.glob("*.sql")), ids=lambda path: path.stem)
@@ -15,10 +13,6 @@ def released_database_url(request, empty_database_url):
     with psycopg.connect(empty_database_url) as connection:
         connection.execute(request.param.read_bytes())
     return empty_database_url
-
-
-def connect_to_database(database_url):
-    return create_engine(build_driver_url(database_url), poolclass=NullPool).connect()
 
 
 def read_all_rows(database_url):
@@ -43,5 +37,4 @@ def test_upgrade_keeps_every_row(released_database_url):
 def test_upgrade_gives_the_schema_of_the_models(released_database_url):
     apply_migrations(released_database_url)
 
-    with connect_to_database(released_database_url) as connection:
-        assert compare_metadata(MigrationContext.configure(connection), Base.metadata) == []
+    assert list_differences_from_models(released_database_url) == []
